@@ -1,0 +1,10 @@
+import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {createFunctions} from './createFunctions';
+
+const app = initializeApp();
+
+// Pass `mediaStore` and `pushGateway` here to use a vendor: see docs/deployment.md.
+export const {api, deleteAccount, sendReminders, announceCancellation} =
+  createFunctions({auth: getAuth(app), firestore: getFirestore(app)});
