@@ -47,6 +47,24 @@ export const answersSchema = z.object({
 
 export type Answers = z.infer<typeof answersSchema>;
 
+/** In the order of the onboarding steps. */
+export const ANSWER_FIELDS = [
+  'reasons',
+  'painAreas',
+  'minutesAvailable',
+  'level',
+] as const;
+
+export type AnswerField = (typeof ANSWER_FIELDS)[number];
+export type AnswersDraft = Partial<Answers> &
+  Pick<Answers, 'reasons' | 'painAreas'>;
+
+export const EMPTY_ANSWERS_DRAFT: AnswersDraft = {reasons: [], painAreas: []};
+
+export function isAnswered(draft: AnswersDraft, field: AnswerField): boolean {
+  return answersSchema.shape[field].safeParse(draft[field]).success;
+}
+
 export function toggleValue<Value>(
   selected: readonly Value[],
   value: Value,

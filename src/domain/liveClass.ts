@@ -32,6 +32,10 @@ export const liveScheduleSchema = z.object({
 
 export type LiveSchedule = z.infer<typeof liveScheduleSchema>;
 
+export function getClassEndMs(liveClass: LiveClass): number {
+  return Date.parse(liveClass.startsAt) + liveClass.durationMin * MINUTE_MS;
+}
+
 /** The status at `nowMs`. Only "cancelled" is read from the record; the others follow the clock. */
 export function getClassStatus(
   liveClass: LiveClass,
@@ -40,11 +44,10 @@ export function getClassStatus(
   if (liveClass.status === 'cancelled') {
     return 'cancelled';
   }
-  const startMs = Date.parse(liveClass.startsAt);
-  if (nowMs < startMs) {
+  if (nowMs < Date.parse(liveClass.startsAt)) {
     return 'scheduled';
   }
-  return nowMs < startMs + liveClass.durationMin * MINUTE_MS ? 'live' : 'ended';
+  return nowMs < getClassEndMs(liveClass) ? 'live' : 'ended';
 }
 
 export function canJoinClass(liveClass: LiveClass, nowMs: number): boolean {

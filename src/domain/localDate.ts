@@ -56,10 +56,22 @@ export function getMonthStart(date: LocalDate): LocalDate {
 export function createDateFormatter(
   options: Intl.DateTimeFormatOptions,
 ): (date: LocalDate) => string {
-  const format = new Intl.DateTimeFormat(undefined, {
-    ...options,
-    calendar: 'gregory',
-    timeZone: 'UTC',
-  });
-  return date => format.format(Date.parse(date));
+  let format: Intl.DateTimeFormat | undefined;
+  return date => {
+    // Created on first use, because construction is slow enough to delay start-up.
+    format ??= new Intl.DateTimeFormat(undefined, {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
+    return format.format(Date.parse(date));
+  };
 }
+
+export const formatLongDate = createDateFormatter({
+  weekday: 'long',
+  day: 'numeric',
+  month: 'long',
+});
+
+export const formatWeekdayInitial = createDateFormatter({weekday: 'narrow'});

@@ -37,6 +37,7 @@ export const spacing = {
   sm: 8,
   md: 12,
   lg: 16,
+  card: 18,
   gutter: 20,
   xl: 28,
 } as const;
@@ -54,3 +55,6 @@ export const sizes = {
 } as const;
 
 export const opacities = {pressed: 0.7, disabled: 0.45} as const;
+
+export type ColorName = keyof typeof colors;
+export type GradientName = keyof typeof gradients;

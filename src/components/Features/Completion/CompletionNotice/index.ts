@@ -1,0 +1,1 @@
+export {CompletionNotice} from './CompletionNotice';

@@ -1,0 +1,1 @@
+export {ResourceNotice} from './ResourceNotice';

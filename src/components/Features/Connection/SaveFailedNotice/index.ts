@@ -1,0 +1,1 @@
+export {SaveFailedNotice} from './SaveFailedNotice';

@@ -1,0 +1,1 @@
+export {CounterCard} from './CounterCard';

@@ -1,0 +1,1 @@
+export {DAY_CELL_MAX_FONT_SCALE, DayCell} from './DayCell';

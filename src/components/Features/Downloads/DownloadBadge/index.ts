@@ -1,0 +1,1 @@
+export {DownloadBadge} from './DownloadBadge';

@@ -1,0 +1,1 @@
+export {DownloadDetails} from './DownloadDetails';

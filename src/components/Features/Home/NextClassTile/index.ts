@@ -1,0 +1,1 @@
+export {NextClassTile} from './NextClassTile';

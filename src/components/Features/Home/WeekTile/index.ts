@@ -1,0 +1,1 @@
+export {WeekTile} from './WeekTile';

@@ -1,0 +1,1 @@
+export {ModuleSection} from './ModuleSection';

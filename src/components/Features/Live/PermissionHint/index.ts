@@ -1,0 +1,1 @@
+export {PermissionHint, SETTINGS_HINT} from './PermissionHint';

@@ -1,0 +1,1 @@
+export {AnswerChoices} from './AnswerChoices';

@@ -1,0 +1,3 @@
+export function ContinueTile() {
+  return null;
+}

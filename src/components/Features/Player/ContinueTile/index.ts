@@ -1,0 +1,1 @@
+export {ContinueTile} from './ContinueTile';

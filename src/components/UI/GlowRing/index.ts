@@ -1,0 +1,1 @@
+export {GlowRing, RING_DIAMETER_RATIO} from './GlowRing';

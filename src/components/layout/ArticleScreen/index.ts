@@ -1,0 +1,1 @@
+export {ArticleScreen, type ArticleSection} from './ArticleScreen';

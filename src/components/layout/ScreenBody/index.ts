@@ -1,0 +1,2 @@
+export {ScreenBody} from './ScreenBody';
+export {styles as screenBodyStyles} from './styles';

@@ -1,0 +1,9 @@
+import type {RootState} from '../store';
+
+export const selectIsOnline = (state: RootState) => state.runtime.isOnline;
+
+export const selectIsPractising = (state: RootState) =>
+  state.runtime.activePracticeCount > 0;
+
+export const selectNotificationPermission = (state: RootState) =>
+  state.runtime.notificationPermission;

@@ -1,0 +1,3 @@
+export function BreathingBreak() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export {BreathingBreak} from './BreathingBreak';

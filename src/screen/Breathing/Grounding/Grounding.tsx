@@ -1,0 +1,3 @@
+export function Grounding() {
+  return null;
+}

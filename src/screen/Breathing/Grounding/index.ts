@@ -1,0 +1,1 @@
+export {Grounding} from './Grounding';

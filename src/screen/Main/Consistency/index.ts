@@ -1,0 +1,1 @@
+export {Consistency} from './Consistency';

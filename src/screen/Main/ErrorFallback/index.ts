@@ -1,0 +1,1 @@
+export {ErrorFallback} from './ErrorFallback';

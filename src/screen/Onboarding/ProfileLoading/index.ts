@@ -1,0 +1,1 @@
+export {ProfileLoading} from './ProfileLoading';

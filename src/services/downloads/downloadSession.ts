@@ -1,0 +1,98 @@
+import {getDownloadFileNames, type Download} from '../../domain/download';
+import type {ListedSession} from '../../domain/session';
+import type {ApiClient} from '../api/apiClient';
+import {fetchCaptions, fetchMediaAddress} from '../api/catalogueApi';
+import type {FileStore} from '../device/fileStore';
+import {logFailure} from '../logging';
+import {getBackoffMs, sleep} from '../timing';
+import {downloadMedia, StorageFullError} from './downloadMedia';
+import {transferWithTimeout} from './transferWithTimeout';
+
+const MAX_RETRY_COUNT = 3;
+
+export interface DownloadJob {
+  api: ApiClient;
+  files: FileStore;
+  uid: string;
+  session: ListedSession;
+  download: Download;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** Resolves to whether the poster was stored. A session plays without one. */
+async function downloadPoster({
+  files,
+  session,
+  download,
+  signal,
+}: DownloadJob): Promise<boolean> {
+  if (!session.posterUrl) {
+    return false;
+  }
+  const fileName = getDownloadFileNames(download).poster;
+  try {
+    const response = await transferWithTimeout(files, {
+      url: session.posterUrl,
+      headers: {},
+      fileName,
+      signal,
+      onProgress() {},
+    });
+    return (
+      response.status === 200 &&
+      !response.headers['content-type']?.startsWith('text/')
+    );
+  } catch (error) {
+    logFailure('Downloading a poster', error);
+    return false;
+  }
+}
+
+async function attemptDownload(job: DownloadJob): Promise<Download> {
+  const {api, files, uid, session, download, signal, onProgress} = job;
+  const [address, captions] = await Promise.all([
+    fetchMediaAddress(api, uid, session.id),
+    session.hasCaptions ? fetchCaptions(api, uid, session.id) : [],
+  ]);
+  if (address.mediaVersion !== download.mediaVersion) {
+    throw new Error(
+      `mediaVersion is ${address.mediaVersion}; expected ${download.mediaVersion}`,
+    );
+  }
+  const hasPoster = await downloadPoster(job);
+  const media = await downloadMedia(files, {
+    download,
+    url: address.url,
+    expectedBytes: session.mediaBytes,
+    signal,
+    onProgress,
+  });
+  await files.writeText(
+    getDownloadFileNames(download).captions,
+    JSON.stringify(captions),
+  );
+  return {...download, ...media, hasPoster, state: 'done'};
+}
+
+/** Resolves to the download as "done" or "failed", or as "queued" if `signal` aborted it. */
+export async function downloadSession(job: DownloadJob): Promise<Download> {
+  for (let retryCount = 0; !job.signal.aborted; retryCount += 1) {
+    try {
+      return await attemptDownload(job);
+    } catch (error) {
+      if (job.signal.aborted) {
+        break;
+      }
+      logFailure('Downloading a session', error);
+      if (error instanceof StorageFullError) {
+        return {...job.download, state: 'failed', failure: 'storage-full'};
+      }
+      if (retryCount === MAX_RETRY_COUNT) {
+        return {...job.download, state: 'failed', failure: 'transfer'};
+      }
+      await sleep(getBackoffMs(retryCount + 1), job.signal);
+    }
+  }
+  return {...job.download, state: 'queued'};
+}
