@@ -128,6 +128,6 @@ module.exports = [
   },
   {
     files: ['test/**/*.{js,ts,tsx}'],
-    languageOptions: {globals: {jest: 'readonly'}},
+    languageOptions: {globals: {beforeEach: 'readonly', jest: 'readonly'}},
   },
 ];
