@@ -37,7 +37,7 @@ export async function signIn(page: Page, user, path = '/') {
   });
 }
 
-const SEGMENT_NAMES = {
+export const SEGMENT_NAMES = {
   hardday: 'Hard-day practices',
   full: 'Full practices',
   meditation: 'Meditations',
