@@ -1,22 +1,20 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {z} from 'zod/v3';
-import {TECHNIQUE_IDS} from '../../domain/techniqueIds';
+import {
+  breathingOptionsSchema,
+  DEFAULT_BREATHING_OPTIONS,
+  type BreathingOptions,
+} from '../../domain/breathing/options';
 
-export const breathingStateSchema = z.object({
-  techniqueId: z.enum(TECHNIQUE_IDS),
-});
+export const breathingStateSchema = breathingOptionsSchema;
 
-type BreathingState = z.infer<typeof breathingStateSchema>;
-
-const initialState: BreathingState = {techniqueId: 'sigh'};
-
+/** The options last chosen for a breathing break. */
 export const breathingSlice = createSlice({
   name: 'breathing',
-  initialState,
+  initialState: DEFAULT_BREATHING_OPTIONS,
   reducers: {
     breathingOptionsChanged: (
       state,
-      {payload}: PayloadAction<Partial<BreathingState>>,
+      {payload}: PayloadAction<Partial<BreathingOptions>>,
     ) => ({...state, ...payload}),
   },
 });

@@ -1,0 +1,1 @@
+export {BreakFinished} from './BreakFinished';

@@ -1,0 +1,1 @@
+export {BreakPicker} from './BreakPicker';

@@ -1,0 +1,1 @@
+export {BreathGuide} from './BreathGuide';

@@ -1,0 +1,1 @@
+export {BreathRing} from './BreathRing';

@@ -1,0 +1,1 @@
+export {ComfortSheet} from './ComfortSheet';

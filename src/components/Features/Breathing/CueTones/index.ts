@@ -1,0 +1,1 @@
+export {CueTones} from './CueTones';
