@@ -1,0 +1,1 @@
+export {AmbientLoop} from './AmbientLoop';

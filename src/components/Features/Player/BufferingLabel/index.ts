@@ -1,0 +1,1 @@
+export {BufferingLabel} from './BufferingLabel';

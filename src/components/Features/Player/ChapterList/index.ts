@@ -1,0 +1,1 @@
+export {ChapterList} from './ChapterList';

@@ -1,0 +1,1 @@
+export {EndedView} from './EndedView';

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  chip: {flexGrow: 1, paddingHorizontal: spacing.sm},
+});

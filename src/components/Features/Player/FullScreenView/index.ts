@@ -1,0 +1,1 @@
+export {FullScreenView} from './FullScreenView';

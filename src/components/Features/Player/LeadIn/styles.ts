@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  count: {fontSize: 48, lineHeight: 58},
+  text: {flexShrink: 1, gap: spacing.sm},
+});

@@ -1,0 +1,1 @@
+export {MediaStage} from './MediaStage';

@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+import {colors, radii, sizes, spacing} from '../../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+    backgroundColor: colors.accent,
+  },
+  text: {flex: 1},
+  skipButton: {
+    minHeight: sizes.seekButton,
+    paddingHorizontal: spacing.gutter,
+    borderRadius: radii.pill,
+    backgroundColor: colors.ink,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,1 @@
+export {PlaybackFailureNotice} from './PlaybackFailureNotice';

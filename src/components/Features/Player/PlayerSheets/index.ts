@@ -1,0 +1,1 @@
+export {PlayerSheets} from './PlayerSheets';

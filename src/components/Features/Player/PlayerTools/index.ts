@@ -1,0 +1,1 @@
+export {PlayerTools} from './PlayerTools';

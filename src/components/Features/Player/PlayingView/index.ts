@@ -1,0 +1,1 @@
+export {PlayingView} from './PlayingView';

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {radii} from '../../../../theme/tokens';
+
+export const styles = StyleSheet.create({
+  artwork: {borderRadius: radii.card},
+  footer: {gap: 0},
+});

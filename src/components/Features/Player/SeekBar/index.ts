@@ -1,0 +1,1 @@
+export {SeekBar} from './SeekBar';

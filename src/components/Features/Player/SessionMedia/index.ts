@@ -1,0 +1,1 @@
+export {SessionMedia} from './SessionMedia';
