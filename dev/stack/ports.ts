@@ -14,6 +14,7 @@ export const DEV_PORTS = {
 };
 
 const ANY_FREE_PORT = 0;
+const MAX_PORT = 65535;
 
 export type StackPorts = Awaited<ReturnType<typeof allocatePorts>>;
 
@@ -26,6 +27,11 @@ export async function allocatePorts(portOffset: number | undefined) {
   const servers: Server[] = [];
 
   async function bindPort(port: number): Promise<number> {
+    if (port > MAX_PORT) {
+      throw new StartupError(
+        `Port ${port} exceeds ${MAX_PORT}. Pass a smaller --port-offset.`,
+      );
+    }
     const server = createServer(socket => socket.destroy()).listen(port, HOST);
     try {
       await once(server, 'listening');

@@ -2,16 +2,14 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {z} from 'zod/v3';
 import {TEST_LOGINS, TEST_PASSWORD} from '../seed/accounts';
-import {DEV_PORTS} from './ports';
 import {startMinuteSchedule} from './schedule';
 import type {StackSettings} from './settings';
 import {startStack} from './startStack';
 import {exitWithError, StartupError} from './startupError';
 
-const MAX_PORT_OFFSET = 65535 - Math.max(...Object.values(DEV_PORTS));
 const LABEL_WIDTH = 28;
 
-const portOffsetSchema = z.coerce.number().int().min(0).max(MAX_PORT_OFFSET);
+const portOffsetSchema = z.coerce.number().int().min(0);
 
 function parsePortOffset(): number {
   try {
@@ -21,7 +19,7 @@ function parsePortOffset(): number {
     return portOffsetSchema.parse(values['port-offset']);
   } catch {
     throw new StartupError(
-      `Usage: npm run dev [-- --port-offset N], where N is an integer from 0 to ${MAX_PORT_OFFSET}`,
+      'Usage: npm run dev [-- --port-offset N], where N is a non-negative integer',
     );
   }
 }

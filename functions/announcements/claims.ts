@@ -29,8 +29,8 @@ interface Claim {
 
 export interface ClaimResult {
   claimedUserIds: string[];
-  /** Whether another invocation holds a claim that it has not sent yet. */
-  hasForeignClaims: boolean;
+  /** Whether others are still owed the push, as when another invocation holds their unsent claim. */
+  hasPendingRecipients: boolean;
 }
 
 export interface SendResult {
@@ -86,7 +86,7 @@ export async function claimRecipients(
   userIds: readonly string[],
   nowMs: number,
 ): Promise<ClaimResult> {
-  const result: ClaimResult = {claimedUserIds: [], hasForeignClaims: false};
+  const result: ClaimResult = {claimedUserIds: [], hasPendingRecipients: false};
   if (userIds.length === 0) {
     return result;
   }
@@ -100,7 +100,7 @@ export async function claimRecipients(
   for (const [index, reminder] of reminders.entries()) {
     const userId = userIds[index];
     const state = getClaimState(reminder, announcement, nowMs);
-    result.hasForeignClaims ||= state === 'claimed';
+    result.hasPendingRecipients ||= state === 'claimed';
     if (!userId || state !== 'unclaimed') {
       continue;
     }

@@ -1,6 +1,5 @@
-import {FieldPath, type Firestore} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import {COLLECTIONS} from '../data/references';
 import type {PushGateway} from '../PushGateway';
 import {
   type Announcement,
@@ -10,9 +9,8 @@ import {
   recordSendResults,
   type SendResult,
 } from './claims';
+import {listRecipientBatches, refreshRecipients} from './recipients';
 
-/** A claim is two writes, so a page is one batch of at most 500. */
-export const USERS_PER_PAGE = 250;
 const MAX_CLAIM_ATTEMPTS = 5;
 
 export interface AnnouncementDependencies {
@@ -20,41 +18,25 @@ export interface AnnouncementDependencies {
   pushGateway: PushGateway;
 }
 
-interface ClaimedPage extends ClaimResult {
-  /** Undefined on the last page. */
-  nextCursor: string | undefined;
-}
-
-async function claimPage(
+async function claimWithRetries(
   firestore: Firestore,
   announcement: Announcement,
-  cursor: string | undefined,
+  candidateIds: readonly string[],
   nowMs: number,
-): Promise<ClaimedPage> {
-  const firstPage = firestore
-    .collection(COLLECTIONS.users)
-    .where('notificationsOn', '==', true)
-    .orderBy(FieldPath.documentId())
-    .select('pushToken')
-    .limit(USERS_PER_PAGE);
-  const query = cursor ? firstPage.startAfter(cursor) : firstPage;
-
-  for (let attempt = 1; ; attempt++) {
-    const {docs: users} = await query.get();
-    const userIds = users
-      .filter(user => user.get('pushToken'))
-      .map(user => user.id);
+): Promise<ClaimResult> {
+  let userIds = candidateIds;
+  for (let attempt = 1; attempt <= MAX_CLAIM_ATTEMPTS; attempt++) {
     try {
-      return {
-        ...(await claimRecipients(firestore, announcement, userIds, nowMs)),
-        nextCursor: users[USERS_PER_PAGE - 1]?.id,
-      };
+      return await claimRecipients(firestore, announcement, userIds, nowMs);
     } catch (error) {
-      if (!isClaimConflict(error) || attempt === MAX_CLAIM_ATTEMPTS) {
+      if (!isClaimConflict(error)) {
         throw error;
       }
     }
+    userIds = await refreshRecipients(firestore, userIds);
   }
+  // Leaves a contended batch to the next tick, so that it does not delay the others.
+  return {claimedUserIds: [], hasPendingRecipients: true};
 }
 
 async function sendPushes(
@@ -92,19 +74,18 @@ export async function sendAnnouncement(
   nowMs: number,
 ): Promise<boolean> {
   let isComplete = true;
-  let cursor: string | undefined;
-  do {
-    const page = await claimPage(firestore, announcement, cursor, nowMs);
-    const results = await sendPushes(
-      pushGateway,
+  for await (const userIds of listRecipientBatches(firestore)) {
+    const {claimedUserIds, hasPendingRecipients} = await claimWithRetries(
+      firestore,
       announcement,
-      page.claimedUserIds,
+      userIds,
+      nowMs,
     );
+    const results = await sendPushes(pushGateway, announcement, claimedUserIds);
     await recordSendResults(firestore, announcement, results, nowMs);
-    if (page.hasForeignClaims || results.some(result => !result.isSent)) {
+    if (hasPendingRecipients || results.some(result => !result.isSent)) {
       isComplete = false;
     }
-    cursor = page.nextCursor;
-  } while (cursor);
+  }
   return isComplete;
 }
