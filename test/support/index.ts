@@ -4,3 +4,4 @@ export * from './records';
 export * from './sharedData';
 export * from './stack';
 export * from './users';
+export * from './waitUntil';

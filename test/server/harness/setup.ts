@@ -1,0 +1,6 @@
+import {firestore, restoreSeed} from '../../support';
+
+afterAll(async () => {
+  await restoreSeed();
+  await firestore.terminate();
+});
