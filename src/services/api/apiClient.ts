@@ -14,6 +14,8 @@ export interface ApiRequest {
   headers?: Record<string, string>;
   /** Covers the token refresh and the repeat after a 401 as well. */
   timeoutMs?: number;
+  /** Makes a 401 for a refreshed token an ordinary failure instead of a rejection. */
+  isRepeated401Transient?: boolean;
 }
 
 export interface ApiClient {
@@ -63,7 +65,7 @@ export function createApiClient(
     if (response.status === 401) {
       response = await send(request, signal, true);
     }
-    if (response.status === 401) {
+    if (response.status === 401 && !request.isRepeated401Transient) {
       throw new CredentialsRejectedError(
         `${request.path} returned status 401 for a refreshed token`,
       );

@@ -61,5 +61,7 @@ export async function callDeleteAccount(
     path: '/deleteAccount',
     body: {data: {}},
     timeoutMs: DELETION_TIMEOUT_MS,
+    // A callable also answers 401 when it cannot fetch Google's keys, which must not pass for "deleted".
+    isRepeated401Transient: true,
   });
 }

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {createApiClient} from '../../../src/services/api/apiClient';
 import {postCompletion} from '../../../src/services/api/completionApi';
+import {callDeleteAccount} from '../../../src/services/api/profileApi';
 import {CredentialsRejectedError} from '../../../src/services/auth/authService';
 import {buildCompletion} from '../../support/records';
 
@@ -114,4 +115,13 @@ test('a 200 with an HTML body does not acknowledge a completion', async () => {
   await expect(
     postCompletion(createClient(), 'first', buildCompletion()),
   ).rejects.toThrow('Expected object');
+});
+
+test('a repeated 401 from deleteAccount does not count as a deleted identity', async () => {
+  respondWith(401, 401);
+
+  await expect(
+    callDeleteAccount(createClient(), 'first'),
+  ).rejects.toMatchObject({status: 401});
+  expect(onRejected).not.toHaveBeenCalled();
 });
