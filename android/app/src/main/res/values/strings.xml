@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MedicalYoga</string>
+    <string name="app_name">Medical Yoga</string>
 </resources>
