@@ -3,22 +3,30 @@ import path from 'node:path';
 import {build, type BuildOptions, type Metafile} from 'esbuild';
 import firebaseConfig from '../firebase.json';
 import rootManifest from '../package.json';
-
-const PROJECT_ROOT = path.resolve(__dirname, '..');
+import {
+  createPageBuildOptions,
+  type PagesBuild,
+  PROJECT_ROOT,
+} from './buildPages';
 
 export interface FunctionsBuild {
   /** Relative to the project root. */
   entryPoint: string;
   outputDirectory: string;
   define?: Record<string, string>;
+  pages: PagesBuild;
+  /** Lets the bundles include files from dev/ and test/. */
+  allowsDevCode?: boolean;
 }
 
+/** The options of the functions' bundle and of the web pages' bundles. */
 export function createBuildOptions({
   entryPoint,
   outputDirectory,
   define,
+  pages,
 }: FunctionsBuild) {
-  return {
+  const functions = {
     absWorkingDir: PROJECT_ROOT,
     entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, 'index.js'),
@@ -29,6 +37,18 @@ export function createBuildOptions({
     metafile: true,
     define,
   } satisfies BuildOptions;
+  return {functions, pages: createPageBuildOptions(pages, outputDirectory)};
+}
+
+function assertNoDevCode(metafiles: Metafile[]): void {
+  const devFiles = metafiles
+    .flatMap(metafile => Object.keys(metafile.inputs))
+    .filter(inputPath => /^(dev|test)\//.test(inputPath));
+  if (devFiles.length > 0) {
+    throw new Error(
+      `A production bundle must not include ${devFiles.join(', ')}`,
+    );
+  }
 }
 
 /** The root dependencies that the bundle imports, so that a deployment does not install React Native. */
@@ -45,11 +65,18 @@ function selectDependencies(metafile: Metafile): Record<string, string> {
 
 /** Writes a directory that the Firebase CLI can deploy or emulate. */
 export async function buildFunctions(options: FunctionsBuild): Promise<void> {
-  const {metafile} = await build(createBuildOptions(options));
+  const buildOptions = createBuildOptions(options);
+  const [functions, pages] = await Promise.all([
+    build(buildOptions.functions),
+    build(buildOptions.pages),
+  ]);
+  if (!options.allowsDevCode) {
+    assertNoDevCode([functions.metafile, pages.metafile]);
+  }
   const manifest = {
     private: true,
     main: 'index.js',
-    dependencies: selectDependencies(metafile),
+    dependencies: selectDependencies(functions.metafile),
   };
   await writeFile(
     path.join(options.outputDirectory, 'package.json'),
@@ -62,7 +89,9 @@ if (require.main === module) {
     PROJECT_ROOT,
     process.argv[2] ?? firebaseConfig.functions.source,
   );
-  buildFunctions({entryPoint: 'functions/index.ts', outputDirectory}).then(() =>
-    console.log(`Built the functions in ${outputDirectory}`),
-  );
+  buildFunctions({
+    entryPoint: 'functions/index.ts',
+    pages: {entryDirectory: 'admin/entries'},
+    outputDirectory,
+  }).then(() => console.log(`Built the functions in ${outputDirectory}`));
 }

@@ -34,6 +34,11 @@ function printSummary(settings: StackSettings): void {
     'Medical Yoga is running. Press Ctrl-C to stop it and discard its data.',
     '',
     formatRow('App', settings.webUrl),
+    formatRow('Admin', `${settings.functionsUrl}/admin`),
+    formatRow(
+      'Account deletion page',
+      `${settings.functionsUrl}/admin/delete-account`,
+    ),
     formatRow('Password reset emails', `${settings.devServerUrl}/inbox`),
     formatRow('Functions', settings.functionsUrl),
     formatRow('Auth emulator', settings.authEmulatorUrl),

@@ -2,7 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import {constants} from 'node:os';
 import path from 'node:path';
-import {context as createBuildContext} from 'esbuild';
+import {type BuildOptions, context as createBuildContext} from 'esbuild';
 import devConfig from '../../firebase.dev.json';
 import {
   buildFunctions,
@@ -32,7 +32,7 @@ export interface StackOptions {
   portOffset?: number;
   /** Without it, the web app is not started. */
   webMode?: WebMode;
-  /** Rebuilds the functions when their source changes. */
+  /** Rebuilds the functions and their web pages when their source changes. */
   watchFunctions?: boolean;
 }
 
@@ -55,11 +55,16 @@ function describeFunctionsBuild(settings: StackSettings): FunctionsBuild {
     define: {
       'process.env.STACK_SETTINGS': JSON.stringify(JSON.stringify(settings)),
     },
+    pages: {
+      entryDirectory: 'dev/admin/entries',
+      define: {AUTH_EMULATOR_URL: JSON.stringify(settings.authEmulatorUrl)},
+    },
+    allowsDevCode: true,
   };
 }
 
-function startFunctionsWatcher(build: FunctionsBuild): Service {
-  const buildContext = createBuildContext(createBuildOptions(build));
+function startBuildWatcher(buildOptions: BuildOptions): Service {
+  const buildContext = createBuildContext(buildOptions);
   return {
     ready: buildContext.then(context => context.watch()),
     stop: () => buildContext.then(context => context.dispose()),
@@ -116,7 +121,9 @@ export async function startStack(options: StackOptions = {}): Promise<Stack> {
   async function startBackend(): Promise<void> {
     await buildFunctions(functionsBuild);
     if (options.watchFunctions) {
-      await addService(() => startFunctionsWatcher(functionsBuild));
+      const {functions, pages} = createBuildOptions(functionsBuild);
+      await addService(() => startBuildWatcher(functions));
+      await addService(() => startBuildWatcher(pages));
     }
     await addService(() => startEmulators(settings, ports));
     await seedEmulators(settings);

@@ -1,4 +1,4 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {
   JOURNEY_MODULES,
   type JourneyStep,
@@ -10,11 +10,10 @@ import {COLLECTIONS} from './references';
 /** Every step, sorted by module and then by `order`. */
 export async function readJourneySteps(
   firestore: Firestore,
+  transaction?: Transaction,
 ): Promise<JourneyStep[]> {
-  const snapshot = await firestore
-    .collection(COLLECTIONS.journeySteps)
-    .orderBy('order')
-    .get();
+  const query = firestore.collection(COLLECTIONS.journeySteps).orderBy('order');
+  const snapshot = await (transaction?.get(query) ?? query.get());
   const steps = parseDocuments(journeyStepSchema, snapshot.docs);
   return JOURNEY_MODULES.flatMap(({id}) =>
     steps.filter(step => step.moduleId === id),

@@ -9,6 +9,10 @@ export const COLLECTIONS = {
   pendingCancellations: 'pendingCancellations',
 } as const;
 
+export function getSessionRef(firestore: Firestore, sessionId: string) {
+  return firestore.collection(COLLECTIONS.sessions).doc(sessionId);
+}
+
 /** Everything stored about a user is in this document or below it. */
 export function getUserRef(firestore: Firestore, userId: string) {
   return firestore.collection(COLLECTIONS.users).doc(userId);

@@ -1,5 +1,9 @@
 import {createHash} from 'node:crypto';
-import type {Firestore, QuerySnapshot} from 'firebase-admin/firestore';
+import type {
+  Firestore,
+  QuerySnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import {
   type ListedSession,
   listedSessionSchema,
@@ -7,7 +11,7 @@ import {
   sessionSchema,
 } from '../../src/domain/session';
 import {parseDocuments} from './parseDocuments';
-import {COLLECTIONS} from './references';
+import {COLLECTIONS, getSessionRef} from './references';
 
 interface Catalogue {
   /** Published sessions, newest first. */
@@ -26,14 +30,13 @@ const sessionListingSchema = sessionSchema
 export async function readSession(
   firestore: Firestore,
   sessionId: string,
+  transaction?: Transaction,
 ): Promise<Session | undefined> {
   if (!sessionSchema.shape.id.safeParse(sessionId).success) {
     return undefined;
   }
-  const document = await firestore
-    .collection(COLLECTIONS.sessions)
-    .doc(sessionId)
-    .get();
+  const sessionRef = getSessionRef(firestore, sessionId);
+  const document = await (transaction?.get(sessionRef) ?? sessionRef.get());
   return parseDocuments(sessionSchema, [document])[0];
 }
 

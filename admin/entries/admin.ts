@@ -1,0 +1,4 @@
+import {createFirebaseAuth} from '../services/connection';
+import {startAdmin} from '../startAdmin';
+
+startAdmin(createFirebaseAuth);

@@ -1,0 +1,4 @@
+import {createFirebaseAuth} from '../services/connection';
+import {startAccountDeletion} from '../startAccountDeletion';
+
+startAccountDeletion(createFirebaseAuth);

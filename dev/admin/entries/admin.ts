@@ -1,0 +1,4 @@
+import {startAdmin} from '../../../admin/startAdmin';
+import {createEmulatorAuth} from '../emulatorAuth';
+
+startAdmin(createEmulatorAuth);

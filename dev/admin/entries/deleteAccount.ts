@@ -1,0 +1,4 @@
+import {startAccountDeletion} from '../../../admin/startAccountDeletion';
+import {createEmulatorAuth} from '../emulatorAuth';
+
+startAccountDeletion(createEmulatorAuth);
