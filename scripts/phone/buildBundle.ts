@@ -53,7 +53,6 @@ export async function buildBundle(
       '--minify=false',
       `--bundle-output=${scriptPath}`,
       `--sourcemap-output=${sourceMapPath}`,
-      `--sourcemap-sources-root=${PROJECT_ROOT}`,
       `--assets-dest=${assetDirectory}`,
       // Two bundles are built at a time.
       `--max-workers=${Math.ceil(availableParallelism() / 2)}`,
@@ -64,7 +63,7 @@ export async function buildBundle(
     readFileSync(sourceMapPath, 'utf8'),
   );
   const sources = sourceMap.sources.map(source =>
-    source.replaceAll(path.sep, '/'),
+    path.relative(PROJECT_ROOT, source).replaceAll(path.sep, '/'),
   );
   return {scriptPath, assetDirectory, sources};
 }

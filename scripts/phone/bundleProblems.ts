@@ -8,7 +8,7 @@ export function findBundleProblems(sources: string[]): string[] {
   }
   // Auth would register with one build while the app is created in the other, and fail at start-up.
   const firebaseAppBuilds = sources.filter(source =>
-    source.includes('node_modules/@firebase/app/'),
+    source.includes('node_modules/@firebase/app/dist/'),
   );
   if (firebaseAppBuilds.length > 1) {
     problems.push(
