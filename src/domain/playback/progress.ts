@@ -4,10 +4,12 @@ import {isAdvancing, isProgressOverdue} from './selectors';
 import type {PlaybackState} from './state';
 import {endPlayback, failPlayback, seekToPosition} from './transport';
 
+export const PROGRESS_INTERVAL_SEC = 0.5;
+
 const COMPLETION_RATIO = 0.8;
 const MIN_END_RATIO = 0.9;
-/** Allows for progress events that are delivered in a burst. Exceeds the progress interval. */
-const JITTER_TOLERANCE_SEC = 1;
+/** Allows for progress events that are delivered in a burst. */
+const JITTER_TOLERANCE_SEC = 2 * PROGRESS_INTERVAL_SEC;
 const SEEK_TOLERANCE_SEC = 0.5;
 const SEEK_TIMEOUT_MS = 5000;
 
@@ -92,9 +94,12 @@ export function applyProgress(
         ? false
         : state.isBuffering || (isAdvancing(state) && isProgressOverdue(state)),
   };
-  return skipExcluded(plan, positionSec) === positionSec
-    ? sampled
-    : seekToPosition(sampled, positionSec);
+  // Looks one progress event ahead, or the first word of an excluded chapter would be heard.
+  const upcomingSec = positionSec + PROGRESS_INTERVAL_SEC;
+  const isOnPlan = [positionSec, upcomingSec].every(
+    sec => skipExcluded(plan, sec) === sec,
+  );
+  return isOnPlan ? sampled : seekToPosition(sampled, upcomingSec);
 }
 
 /** The end event carries no position, and may be the first event for hours. */

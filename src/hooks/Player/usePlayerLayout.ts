@@ -4,11 +4,14 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import {clamp} from '../../domain/playback/plan';
 import {VIDEO_ASPECT_RATIO} from '../../theme/player';
 import {spacing} from '../../theme/tokens';
 import {useIsLargeText} from '../General/useIsLargeText';
 
 const COMPACT_HEIGHT = 700;
+/** What the header, text and controls need beside the picture in portrait. */
+const RESERVED_HEIGHTS = {normal: 430, largeText: 640};
 
 export type PlayerLayout = ReturnType<typeof usePlayerLayout>;
 
@@ -20,15 +23,17 @@ export function usePlayerLayout() {
     width: frame.width,
     height: frame.height,
   });
-  const isCompact = useIsLargeText() || height < COMPACT_HEIGHT;
+  const isLargeText = useIsLargeText();
+  const reservedHeight = RESERVED_HEIGHTS[isLargeText ? 'largeText' : 'normal'];
   return {
     width,
     height,
-    isCompact,
+    isCompact: isLargeText || height < COMPACT_HEIGHT,
+    isVeryCompact: isLargeText && height < COMPACT_HEIGHT,
     isLandscape: width > height,
     pictureHeight: Math.min(
       width / VIDEO_ASPECT_RATIO,
-      height * (isCompact ? 0.32 : 0.44),
+      clamp(height - reservedHeight, height / 4, height / 2),
     ),
     safeAreaPadding: {
       paddingTop: Math.max(insets.top, spacing.md),

@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import type {ReactVideoEvents} from 'react-native-video';
 import type {PlaybackEvent} from '../../domain/playback/events';
+import {shouldMediaPlay} from '../../domain/playback/selectors';
 import type {PlaybackController} from './playbackController';
 
 /** Translates the events of the `Video` that was mounted for `loadId`. */
@@ -14,8 +15,12 @@ export function createMediaEventHandlers(
     const state = controller.getState();
     if (state.loadId === loadId && state.mediaUri !== null) {
       controller.sendEvent(event);
-    } else if (event.type === 'mediaStarted') {
-      // In Android's background, a released player keeps its lock-screen controls until React unmounts it.
+    }
+    // In Android's background, a finished player keeps its lock-screen controls until React unmounts it.
+    if (
+      event.type === 'mediaStarted' &&
+      !shouldMediaPlay(controller.getState())
+    ) {
       controller.silenceMedia();
     }
   }

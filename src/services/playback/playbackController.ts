@@ -31,7 +31,7 @@ export interface PlaybackController {
   setAmbientPlayer(player: NativePlayer | null): void;
   /** Reads the position from the player, for when progress events may have been dropped. */
   samplePosition(): void;
-  /** Pauses a player that is about to be unmounted but has started again. */
+  /** Pauses a player that was started externally while the state machine refuses to play. */
   silenceMedia(): void;
 }
 

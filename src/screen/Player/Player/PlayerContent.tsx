@@ -35,7 +35,7 @@ export const PlayerContent = memo(function PlayerViews() {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
   const gradient = category === 'nidra' ? 'night' : 'day';
-  const isWide = view === 'playing' && layout.isLandscape;
+  const isWide = view !== 'ended' && layout.isLandscape;
   const isPictureVisible =
     mediaType === 'video' && view === 'playing' && !(isWide && hasFailed);
   const isFullScreen = isPictureVisible && isWide;
@@ -92,7 +92,9 @@ export const PlayerContent = memo(function PlayerViews() {
             />
           )}
           {/* Withheld in the dark, where a screen reader would announce it to someone asleep. */}
-          {view === 'ended' && !dimming.isDimmed && <EndedView />}
+          {view === 'ended' && !dimming.isDimmed && (
+            <EndedView isLandscape={layout.isLandscape} />
+          )}
         </View>
       )}
       <PlayerSheets

@@ -26,23 +26,23 @@ function TimeLeft() {
   );
 }
 
-export function ChapterHeadline() {
+export function ChapterHeadline({hasNextChapter}: {hasNextChapter: boolean}) {
   const chapter = usePlayback(getCurrentChapter);
   const nextChapter = usePlayback(getNextChapter);
   return (
     <View style={styles.headline}>
       <View style={styles.headlineRow}>
-        <AppText {...HEADLINE_PROPS} role="heading">
+        <AppText {...HEADLINE_PROPS} role="heading" style={styles.chapter}>
           {chapter?.title}
         </AppText>
+        <BufferingLabel />
         <TimeLeft />
       </View>
-      <View style={styles.headlineRow}>
+      {hasNextChapter && nextChapter && (
         <AppText {...HEADLINE_PROPS} style={styles.nextChapter}>
-          {nextChapter && `Next: ${nextChapter.title}`}
+          Next: {nextChapter.title}
         </AppText>
-        <BufferingLabel />
-      </View>
+      )}
     </View>
   );
 }

@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import {Pressable, StyleSheet, View} from 'react-native';
 import type {CaptionTrack} from '../../../../hooks/Player/useCaptions';
-import {useCompletionNoticeDate} from '../../../../hooks/Player/useCompletionNoticeDate';
-import {useIdleTimeout} from '../../../../hooks/Player/useIdleTimeout';
+import {useCompletionNotice} from '../../../../hooks/Player/useCompletionNotice';
 import type {SheetName} from '../../../../hooks/Player/useOpenSheet';
 import {usePlayback} from '../../../../hooks/Player/usePlayback';
 import type {PlayerLayout} from '../../../../hooks/Player/usePlayerLayout';
@@ -21,9 +20,6 @@ import {TransportButtons} from '../TransportButtons';
 import {ChapterHeadline} from './ChapterHeadline';
 import {Scrim} from './Scrim';
 import {styles} from './styles';
-
-/** After this, "Well done" shows only with the controls, so that it does not stay over the picture. */
-const NOTICE_TIMEOUT_MS = 10_000;
 
 interface FullScreenViewProps {
   layout: PlayerLayout;
@@ -44,19 +40,14 @@ export function FullScreenView({
   const navigation = useNavigation();
   const isLeadIn = usePlayback(({phase}) => phase === 'leadIn');
   const warnedChapter = useWarnedChapter();
-  const creditedDate = useCompletionNoticeDate();
-  const {isIdle: hasNoticeExpired} = useIdleTimeout(
-    NOTICE_TIMEOUT_MS,
-    creditedDate !== null,
-  );
+  const {creditedDate, isProminent} = useCompletionNotice();
   const {paddingTop, paddingBottom, ...sidePadding} = layout.safeAreaPadding;
   const hasPrompt = isLeadIn || warnedChapter !== undefined;
 
   return (
     <View style={styles.overlay}>
-      <View style={[styles.top, sidePadding, {paddingTop}]}>
+      <View style={styles.topScrim}>
         <Scrim edge="top" />
-        <ChapterHeadline />
       </View>
       {!areControlsVisible && (
         <Pressable
@@ -66,34 +57,38 @@ export function FullScreenView({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <View
-        style={[
-          styles.messages,
-          sidePadding,
-          !areControlsVisible && {paddingBottom},
-        ]}>
-        {isLeadIn && !warnedChapter && (
+      {/* Prompts hang from the top, where they neither cover the mat nor move as the controls fade. */}
+      <View style={[styles.top, sidePadding, {paddingTop}]}>
+        <ChapterHeadline hasNextChapter={!hasPrompt} />
+        {isLeadIn && (
           <View style={[styles.backing, styles.leadIn]}>
             <LeadIn />
           </View>
         )}
-        {warnedChapter && <PainWarning chapter={warnedChapter} isLarge />}
+        {warnedChapter && !isLeadIn && (
+          <PainWarning chapter={warnedChapter} isLarge />
+        )}
         {!hasPrompt &&
           creditedDate !== null &&
-          (areControlsVisible || !hasNoticeExpired) && (
+          (areControlsVisible || isProminent) && (
             <View style={[styles.backing, styles.notice]}>
               <CompletionNotice localDate={creditedDate} />
             </View>
           )}
-        {!hasPrompt && areControlsVisible && (
+        {!hasPrompt && creditedDate === null && areControlsVisible && (
           <BlockedDownloadNotice style={[styles.backing, styles.notice]} />
         )}
-        {!hasPrompt && captions && (
-          <View style={styles.caption}>
-            <CaptionLine track={captions} isOverPicture />
-          </View>
-        )}
       </View>
+      {captions && !isLeadIn && (
+        <View
+          style={[
+            styles.caption,
+            sidePadding,
+            !areControlsVisible && {paddingBottom},
+          ]}>
+          <CaptionLine track={captions} isOverPicture />
+        </View>
+      )}
       <Fade
         isVisible={areControlsVisible}
         fadeInMs={150}
@@ -103,13 +98,15 @@ export function FullScreenView({
         <View style={styles.controls}>
           <SeekBar hasTimes={false} />
           <View style={styles.buttons}>
-            <IconButton
-              icon={X}
-              label="Close"
-              onPress={() => navigation.goBack()}
-            />
             <TransportButtons isCompact />
-            <PlayerTools onOpenSheet={onOpenSheet} />
+            <View style={styles.tools}>
+              <PlayerTools onOpenSheet={onOpenSheet} />
+              <IconButton
+                icon={X}
+                label="Close"
+                onPress={() => navigation.goBack()}
+              />
+            </View>
           </View>
         </View>
       </Fade>

@@ -4,20 +4,20 @@ import {radii, spacing} from '../../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   overlay: {position: 'absolute', inset: 0, justifyContent: 'flex-end'},
-  top: {position: 'absolute', top: 0, left: 0, right: 0},
-  headline: {paddingHorizontal: spacing.gutter, paddingBottom: 44},
-  headlineRow: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.gutter,
-  },
-  nextChapter: {fontSize: 32, lineHeight: 40, fontWeight: '400'},
-  timeLeft: {flexShrink: 0, fontVariant: ['tabular-nums']},
-  messages: {
-    marginHorizontal: spacing.gutter,
-    gap: spacing.sm,
+  topScrim: {position: 'absolute', top: 0, left: 0, right: 0, height: 140},
+  top: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.gutter,
+    right: spacing.gutter,
+    gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  headline: {pointerEvents: 'none'},
+  headlineRow: {flexDirection: 'row', gap: spacing.gutter},
+  chapter: {flex: 1},
+  nextChapter: {fontSize: 32, lineHeight: 40, fontWeight: '400'},
+  timeLeft: {flexShrink: 0, fontVariant: ['tabular-nums']},
   backing: {borderRadius: radii.card, backgroundColor: playerColors.backing},
   leadIn: {
     alignSelf: 'center',
@@ -26,12 +26,17 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.gutter,
   },
   notice: {alignSelf: 'flex-end', width: 360, maxWidth: '100%'},
-  caption: {pointerEvents: 'none'},
+  caption: {marginHorizontal: spacing.gutter, pointerEvents: 'none'},
   controls: {paddingHorizontal: spacing.gutter},
   buttons: {
     flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  tools: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
   },
 });

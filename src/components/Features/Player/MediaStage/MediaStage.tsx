@@ -31,9 +31,7 @@ export function MediaStage({layout, isVisible}: MediaStageProps) {
       accessibilityIgnoresInvertColors
       collapsable={false}
       style={
-        isVisible
-          ? [styles.stage, layout.isLandscape && StyleSheet.absoluteFill]
-          : styles.hidden
+        isVisible ? layout.isLandscape && styles.fullScreen : styles.hidden
       }>
       <View collapsable={false} style={{height}}>
         <SessionMedia />

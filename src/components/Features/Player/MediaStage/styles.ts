@@ -2,7 +2,9 @@ import {StyleSheet} from 'react-native';
 import {playerColors} from '../../../../theme/player';
 
 export const styles = StyleSheet.create({
-  stage: {
+  fullScreen: {
+    position: 'absolute',
+    inset: 0,
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: playerColors.letterbox,

@@ -3,13 +3,12 @@ import {colors, radii, sizes, spacing} from '../../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
     paddingRight: spacing.md,
     backgroundColor: colors.accent,
   },
+  row: {flexDirection: 'row', alignItems: 'center'},
   text: {flex: 1},
   skipButton: {
     minHeight: sizes.seekButton,
@@ -18,6 +17,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.ink,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
   },
 });

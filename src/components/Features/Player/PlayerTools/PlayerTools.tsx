@@ -38,8 +38,9 @@ export function PlayerTools({onOpenSheet, onDim}: PlayerToolsProps) {
   const {category, hasCaptions} = usePlayerSession();
   const {ambientSound, sleepTimerMinutes} = usePlayback(state => state.options);
   const hasChapters = usePlayback(({plan}) => plan.chapters.length > 1);
-  const closingRest = usePlayback(({plan, positionSec}) =>
-    findClosingRest(plan, positionSec),
+  const canFinishGently = usePlayback(
+    ({plan, positionSec, failure}) =>
+      failure === null && findClosingRest(plan, positionSec) !== undefined,
   );
   const areCaptionsOn = useAppSelector(selectAreCaptionsOn);
   const isNidra = category === 'nidra';
@@ -53,7 +54,7 @@ export function PlayerTools({onOpenSheet, onDim}: PlayerToolsProps) {
           onPress={() => onOpenSheet('chapters')}
         />
       )}
-      {closingRest && !isNidra && (
+      {canFinishGently && !isNidra && (
         <Button
           label="Finish gently"
           accessibilityHint="Goes to the closing rest. Your practice still counts."

@@ -12,6 +12,9 @@ export const styles = StyleSheet.create({
   finishButton: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    minWidth: 136,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 0,
     borderWidth: 1,
     borderColor: colors.outline,
   },

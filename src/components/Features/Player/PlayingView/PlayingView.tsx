@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {CaptionTrack} from '../../../../hooks/Player/useCaptions';
-import {useCompletionNoticeDate} from '../../../../hooks/Player/useCompletionNoticeDate';
+import {useCompletionNotice} from '../../../../hooks/Player/useCompletionNotice';
 import type {SheetName} from '../../../../hooks/Player/useOpenSheet';
 import {
   usePlayback,
@@ -41,30 +41,40 @@ export function PlayingView({
   const isAudio = usePlayerSession().mediaType !== 'video';
   const isLeadIn = usePlayback(({phase}) => phase === 'leadIn');
   const hasFailed = usePlayback(({failure}) => failure !== null);
-  const creditedDate = useCompletionNoticeDate();
+  const {creditedDate, isProminent} = useCompletionNotice();
   const warnedChapter = useWarnedChapter();
-  const {isCompact, isLandscape} = layout;
-  const notices = (
-    <>
-      <PlaybackFailureNotice />
-      {warnedChapter && <PainWarning chapter={warnedChapter} />}
-      {creditedDate !== null && <CompletionNotice localDate={creditedDate} />}
-      <BlockedDownloadNotice />
-    </>
-  );
+  const {isCompact, isVeryCompact, isLandscape} = layout;
+  // With little room, a pressing notice comes first so that it is seen without scrolling.
+  const areNoticesFirst =
+    isCompact && (hasFailed || isProminent || warnedChapter !== undefined);
 
   return (
     <View style={[styles.fill, isLandscape && styles.columns]}>
       <View style={styles.fill}>
-        <ScreenBody isFocusable contentStyle={styles.body}>
-          {/* With little room, a notice comes first so that it is seen without scrolling. */}
-          {isCompact && notices}
-          {isAudio && <AudioRing />}
-          {isLeadIn ? <LeadIn /> : <NowPlaying />}
-          {captions && !isLeadIn && !hasFailed && (
-            <CaptionLine track={captions} />
-          )}
-          {isCompact ? <EndingChoice /> : notices}
+        <ScreenBody
+          isFocusable
+          contentStyle={[styles.body, areNoticesFirst && styles.reversed]}>
+          <View
+            style={[
+              styles.group,
+              (isAudio || areNoticesFirst) && styles.growing,
+            ]}>
+            {isAudio && <AudioRing />}
+            {isLeadIn ? <LeadIn /> : <NowPlaying />}
+            {captions && !isLeadIn && !hasFailed && (
+              <CaptionLine track={captions} />
+            )}
+            {isCompact && <EndingChoice />}
+            {isVeryCompact && <SeekBar />}
+          </View>
+          <View style={styles.group}>
+            <PlaybackFailureNotice />
+            {warnedChapter && <PainWarning chapter={warnedChapter} />}
+            {creditedDate !== null && (
+              <CompletionNotice localDate={creditedDate} />
+            )}
+            <BlockedDownloadNotice />
+          </View>
         </ScreenBody>
       </View>
       <ScreenFooter
@@ -74,7 +84,7 @@ export function PlayingView({
           isLandscape && styles.sideControls,
         ]}>
         {!isCompact && <EndingChoice />}
-        <SeekBar />
+        {!isVeryCompact && <SeekBar />}
         {hasFailed ? (
           <RetryButton />
         ) : (

@@ -41,63 +41,73 @@ export function ReadyView({layout, onOpenSheet}: ReadyViewProps) {
   const failure = usePlayback(state => state.failure);
 
   return (
-    <>
-      <ScreenBody>
-        <PlaybackFailureNotice />
-        <SessionArtwork
-          session={session}
-          style={[
-            styles.artwork,
-            {height: layout.height * ARTWORK_HEIGHT_RATIO},
-          ]}
-        />
-        <View>
-          <AppText role="heading" variant="title">
-            {session.title}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {[formatMinutes(session.durationSec), session.props]
-              .filter(Boolean)
-              .join(' · ')}
-          </AppText>
-        </View>
-        {failure !== 'offline' && <DownloadDetails session={session} />}
-        {Boolean(session.description) && (
-          <AppText variant="secondary">{session.description}</AppText>
-        )}
-        {Boolean(session.caution) && (
-          <AppText variant="secondary" color="accent">
-            {session.caution}
-          </AppText>
-        )}
-        <EndingChoice />
-        <ChapterList />
-        {session.category === 'nidra' && (
-          <>
-            <ListRow
-              icon={CloudRain}
-              title="Background sound"
-              description={AMBIENT_SOUND_LABELS[ambientSound]}
-              onPress={() => onOpenSheet('ambientSound')}
+    <View style={[styles.fill, layout.isLandscape && styles.columns]}>
+      <View style={styles.fill}>
+        <ScreenBody>
+          <PlaybackFailureNotice />
+          {!layout.isLandscape && (
+            <SessionArtwork
+              session={session}
+              style={[
+                styles.artwork,
+                {height: layout.height * ARTWORK_HEIGHT_RATIO},
+              ]}
             />
-            <ListRow
-              icon={Timer}
-              title="Sleep timer"
-              description={formatSleepTimer(sleepTimerMinutes)}
-              onPress={() => onOpenSheet('sleepTimer')}
-            />
-          </>
+          )}
+          <View>
+            <AppText role="heading" variant="title">
+              {session.title}
+            </AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {[formatMinutes(session.durationSec), session.props]
+                .filter(Boolean)
+                .join(' · ')}
+            </AppText>
+          </View>
+          {failure !== 'offline' && <DownloadDetails session={session} />}
+          {Boolean(session.description) && (
+            <AppText variant="secondary">{session.description}</AppText>
+          )}
+          {Boolean(session.caution) && (
+            <AppText variant="secondary" color="accent">
+              {session.caution}
+            </AppText>
+          )}
+          <EndingChoice />
+          <ChapterList />
+          {session.category === 'nidra' && (
+            <>
+              <ListRow
+                icon={CloudRain}
+                title="Background sound"
+                description={AMBIENT_SOUND_LABELS[ambientSound]}
+                onPress={() => onOpenSheet('ambientSound')}
+              />
+              <ListRow
+                icon={Timer}
+                title="Sleep timer"
+                description={formatSleepTimer(sleepTimerMinutes)}
+                onPress={() => onOpenSheet('sleepTimer')}
+              />
+            </>
+          )}
+          <TextButton
+            label="When to stop and get help"
+            variant="secondary"
+            isCentered
+            onPress={() => navigation.navigate('Safety')}
+          />
+        </ScreenBody>
+      </View>
+      <ScreenFooter style={layout.isLandscape && styles.sideFooter}>
+        {layout.isLandscape && (
+          <SessionArtwork
+            session={session}
+            style={[styles.artwork, styles.sideArtwork]}
+          />
         )}
-        <TextButton
-          label="When to stop and get help"
-          variant="secondary"
-          isCentered
-          onPress={() => navigation.navigate('Safety')}
-        />
-      </ScreenBody>
-      <ScreenFooter style={styles.footer}>
-        {failure === null ? <StartButtons /> : <RetryButton />}
+        <View>{failure === null ? <StartButtons /> : <RetryButton />}</View>
       </ScreenFooter>
-    </>
+    </View>
   );
 }

@@ -2,14 +2,13 @@ import {memo, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Video, type ReactVideoSource} from 'react-native-video';
 import {CATEGORY_LABELS} from '../../../../constants/labels';
+import {PROGRESS_INTERVAL_SEC} from '../../../../domain/playback/progress';
 import {useLocalPosterUri} from '../../../../hooks/Catalogue/useLocalPosterUri';
 import {
   usePlayback,
   usePlaybackController,
 } from '../../../../hooks/Player/usePlayback';
 import {createMediaEventHandlers} from '../../../../services/playback/mediaEventHandlers';
-
-const PROGRESS_INTERVAL_MS = 500;
 
 function MediaPlayer({uri, loadId}: {uri: string; loadId: number}) {
   const controller = usePlaybackController();
@@ -43,7 +42,7 @@ function MediaPlayer({uri, loadId}: {uri: string; loadId: number}) {
       showNotificationControls={hasStarted}
       ignoreSilentSwitch="ignore"
       preventsDisplaySleepDuringVideoPlayback={false}
-      progressUpdateInterval={PROGRESS_INTERVAL_MS}
+      progressUpdateInterval={PROGRESS_INTERVAL_SEC * 1000}
       resizeMode="contain"
       focusable={false}
       style={StyleSheet.absoluteFill}
