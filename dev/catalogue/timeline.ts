@@ -25,6 +25,9 @@ const MIN_CUE_GAP_SEC = 0.3;
 const MIN_PAUSE_SCALE = 0.7;
 const MAX_PAUSE_SCALE = 1.5;
 
+/** The Player skips a chapter on a progress event, which can be late. This keeps its first word unheard. */
+const AUDIO_LEAD_IN: Cue = {text: '', timing: {durationSec: 1}};
+
 function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
@@ -134,6 +137,7 @@ export function createTimeline(
   getSpeechSec: GetSpeechSec,
 ): Timeline {
   const stepSec = script.mediaType === 'video' ? BEAT_SEC : AUDIO_STEP_SEC;
+  const leadIn = script.mediaType === 'video' ? [] : [AUDIO_LEAD_IN];
   const chapters: Chapter[] = [];
   const captions: Caption[] = [];
   const movements: Timeline['movements'] = [];
@@ -141,11 +145,9 @@ export function createTimeline(
   for (const chapter of script.chapters) {
     const {title, kind, loads} = chapter;
     chapters.push({startSec, title, kind, loads});
-    for (const {cue, durationSec} of allocateSlots(
-      chapter,
-      stepSec,
-      getSpeechSec,
-    )) {
+    const cues = [...leadIn, ...chapter.cues];
+    const slots = allocateSlots({...chapter, cues}, stepSec, getSpeechSec);
+    for (const {cue, durationSec} of slots) {
       captions.push(...createCaptions(cue.text, startSec, getSpeechSec));
       if (cue.movement) {
         movements.push({...cue.movement, startSec});

@@ -83,6 +83,12 @@ const SCENES: Record<SceneName, Scene> = {
     width: 344,
     shadowRadii: [20, 3.8],
   },
+  chairSideCloseUp: {
+    backdrop: CHAIR_FROM_SIDE,
+    center: [10, 90],
+    width: 216,
+    shadowRadii: [20, 3.8],
+  },
   chairFront: {
     backdrop: CHAIR_FROM_FRONT,
     center: [0, 68],

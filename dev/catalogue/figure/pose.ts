@@ -11,6 +11,7 @@ export type SceneName =
   | 'overhead'
   | 'overheadWithCushions'
   | 'chairSide'
+  | 'chairSideCloseUp'
   | 'chairFront'
   | 'chairCloseUp';
 

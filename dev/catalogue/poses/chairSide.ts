@@ -26,9 +26,6 @@ export const SEATED: Pose = {
   }),
 };
 
-export const CHIN_BACK: Pose = {...SEATED, neckPitch: 102, headPitch: 84};
-export const CHIN_DOWN: Pose = {...SEATED, neckPitch: 62, headPitch: 52};
-
 export const ROUNDED: Pose = {
   ...SEATED,
   spinePitches: [106, 97, 83, 69, 58],
@@ -44,18 +41,6 @@ export const ARCHED: Pose = {
   headPitch: 102,
   shoulderProtraction: -2,
   ...createBothArms({...ARM_ON_THIGH, wrist: [14, 59, 12]}),
-};
-
-export const SHOULDERS_FORWARD: Pose = {
-  ...SEATED,
-  shoulderLift: 2.5,
-  shoulderProtraction: 5,
-};
-export const SHOULDERS_UP: Pose = {...SEATED, shoulderLift: 5};
-export const SHOULDERS_BACK: Pose = {
-  ...SEATED,
-  shoulderLift: 2.5,
-  shoulderProtraction: -4.5,
 };
 
 export const ARMS_FORWARD: Pose = {

@@ -1,5 +1,5 @@
 import * as closeUp from '../../poses/chairCloseUp';
-import * as profile from '../../poses/chairSide';
+import * as profileCloseUp from '../../poses/chairSideCloseUp';
 import {holdPose, passPose, repeatPoses, sayText} from '../../script';
 import type {ChapterScript} from '../../script';
 
@@ -9,25 +9,26 @@ export const NECK: ChapterScript[] = [
     loads: ['neck'],
     durationSec: 88,
     cues: [
-      sayText(
+      holdPose(
+        profileCloseUp.SEATED,
         'Sit tall, and look straight ahead. This movement is very small.',
         2,
       ),
       holdPose(
-        profile.CHIN_BACK,
+        profileCloseUp.CHIN_BACK,
         'Glide your head straight back, like a drawer closing, to make a slight double chin.',
         2,
       ),
-      passPose(profile.SEATED, 'And let it go.'),
-      passPose(profile.CHIN_BACK, 'Glide back, with your jaw loose.'),
-      passPose(profile.SEATED, 'Release, and try three more.'),
-      ...repeatPoses(3, profile.CHIN_BACK, profile.SEATED),
+      passPose(profileCloseUp.SEATED, 'And let it go.'),
+      passPose(profileCloseUp.CHIN_BACK, 'Glide back, with your jaw loose.'),
+      passPose(profileCloseUp.SEATED, 'Release, and try three more.'),
+      ...repeatPoses(3, profileCloseUp.CHIN_BACK, profileCloseUp.SEATED),
       holdPose(
-        profile.CHIN_DOWN,
+        profileCloseUp.CHIN_DOWN,
         'Now nod, and let your chin lower toward your chest. Halfway is fine. Take two breaths into the back of your neck.',
         12,
       ),
-      holdPose(profile.SEATED, 'Slowly bring your head up.', 7),
+      holdPose(profileCloseUp.SEATED, 'Slowly bring your head up.', 7),
     ],
   },
   {

@@ -1,15 +1,25 @@
 import * as closeUp from '../../poses/chairCloseUp';
 import * as profile from '../../poses/chairSide';
+import * as profileCloseUp from '../../poses/chairSideCloseUp';
 import {holdPose, passPose, repeatPoses, sayText} from '../../script';
 import type {ChapterScript} from '../../script';
 
 const FORWARD_AND_UP = {
-  to: profile.SHOULDERS_UP,
-  via: profile.SHOULDERS_FORWARD,
+  to: profileCloseUp.SHOULDERS_UP,
+  via: profileCloseUp.SHOULDERS_FORWARD,
 };
-const BACK_AND_DOWN = {to: profile.SEATED, via: profile.SHOULDERS_BACK};
-const BACK_AND_UP = {to: profile.SHOULDERS_UP, via: profile.SHOULDERS_BACK};
-const FORWARD_AND_DOWN = {to: profile.SEATED, via: profile.SHOULDERS_FORWARD};
+const BACK_AND_DOWN = {
+  to: profileCloseUp.SEATED,
+  via: profileCloseUp.SHOULDERS_BACK,
+};
+const BACK_AND_UP = {
+  to: profileCloseUp.SHOULDERS_UP,
+  via: profileCloseUp.SHOULDERS_BACK,
+};
+const FORWARD_AND_DOWN = {
+  to: profileCloseUp.SEATED,
+  via: profileCloseUp.SHOULDERS_FORWARD,
+};
 const ARM_RAISE = {to: profile.ARMS_RAISED, via: profile.ARMS_FORWARD};
 const ARM_RETURN = {to: profile.SEATED, via: profile.ARMS_FORWARD};
 
@@ -61,7 +71,7 @@ export const WARM_UP: ChapterScript[] = [
         4,
       ),
       holdPose(
-        profile.SEATED,
+        profileCloseUp.SEATED,
         'Now we make it a circle. It can be as small as a coin.',
         2,
       ),
@@ -79,7 +89,8 @@ export const WARM_UP: ChapterScript[] = [
     loads: ['back', 'neck'],
     durationSec: 88,
     cues: [
-      sayText(
+      holdPose(
+        profile.SEATED,
         'Sit with your hands on your thighs. A neck has an easier time when the back below it joins in.',
         2,
       ),
