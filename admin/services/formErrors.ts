@@ -1,5 +1,4 @@
 import type {z} from 'zod/v3';
-import {HTTPS_MESSAGE} from '../../src/domain/admin/sessionInput';
 
 function describeIssue(issue: z.ZodIssueOptionalMessage): string | undefined {
   switch (issue.code) {
@@ -15,8 +14,6 @@ function describeIssue(issue: z.ZodIssueOptionalMessage): string | undefined {
       return ['number', 'integer'].includes(issue.expected)
         ? 'Enter a whole number.'
         : undefined;
-    case 'invalid_string':
-      return issue.validation === 'url' ? HTTPS_MESSAGE : undefined;
     default:
       return undefined;
   }

@@ -10,7 +10,10 @@ import {MAX_DURATION_SEC} from '../../src/domain/session';
 
 export const MEDIA_EXTENSIONS = [...MEDIA_CONTENT_TYPES.keys()].join(', ');
 
-export interface MediaMetadata {
+/** Leaves a margin, because some formats only estimate their duration. */
+const MIN_PRESENT_FRACTION = 0.95;
+
+interface MediaMetadata {
   mediaType: 'video' | 'audio';
   durationSec: number;
 }
@@ -25,12 +28,19 @@ async function readContainer(
     formats: [MP4, QTFF, WAVE, MP3, ADTS],
   });
   try {
+    const durationSec = await input.computeDuration();
+    const declaredSec = (await input.getDurationFromMetadata()) ?? durationSec;
+    if (durationSec < declaredSec * MIN_PRESENT_FRACTION) {
+      throw new Error(
+        `The file is truncated at ${durationSec} of ${declaredSec} s`,
+      );
+    }
     // An audio file can hold its cover art as a video track.
     const isVideo =
       contentType.startsWith('video/') && (await input.getPrimaryVideoTrack());
     return {
       mediaType: isVideo ? 'video' : 'audio',
-      durationSec: Math.round(await input.computeDuration()),
+      durationSec: Math.round(durationSec),
     };
   } finally {
     input.dispose();
@@ -50,7 +60,7 @@ export async function readFileMetadata(
   const metadata = await readContainer(file, contentType).catch(() => null);
   if (!metadata?.durationSec) {
     return {
-      error: `“${file.name}” can't be read as audio or video. Export it again, then choose the new file.`,
+      error: `“${file.name}” is incomplete, or can't be read as audio or video. Export it again, then choose the new file.`,
     };
   }
   return metadata.durationSec > MAX_DURATION_SEC

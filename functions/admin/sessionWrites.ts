@@ -1,9 +1,9 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {isHttpsUrl} from '../../src/domain/admin/link';
 import {
   clearUnusedFields,
   createSessionInputSchema,
   findMissingContent,
-  isHttpsUrl,
   MISSING_CONTENT_MESSAGES,
 } from '../../src/domain/admin/sessionInput';
 import {createSessionRecord} from '../../src/domain/admin/sessionRecord';

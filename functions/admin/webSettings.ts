@@ -1,5 +1,5 @@
 import {defineString} from 'firebase-functions/params';
-import {isHttpsUrl} from '../../src/domain/admin/sessionInput';
+import {isHttpsUrl} from '../../src/domain/admin/link';
 import {HttpError} from '../http/errors';
 
 export interface WebSettings {

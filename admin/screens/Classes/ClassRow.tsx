@@ -29,7 +29,7 @@ export function ClassRow({liveClass}: {liveClass: LiveClass}) {
           )}
           <h3>{title}</h3>
           <p className="secondary">
-            {formatZonedStart(startsAt)} · {durationMin} min
+            {formatZonedStart(startsAt)} · {durationMin}&nbsp;min
           </p>
           <p className="secondary">{streamUrl}</p>
         </div>

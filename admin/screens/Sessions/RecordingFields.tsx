@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {isHttpsUrl} from '../../../src/domain/admin/sessionInput';
+import {isHttpsUrl} from '../../../src/domain/admin/link';
 import {formatBytes} from '../../../src/domain/quantity';
 import type {Session} from '../../../src/domain/session';
 import {FieldError} from '../../components/Field';

@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useController, useFormContext} from 'react-hook-form';
-import {isHttpsUrl} from '../../../src/domain/admin/sessionInput';
+import {isHttpsUrl} from '../../../src/domain/admin/link';
 import {TextField} from '../../components/Field';
 import {readLinkDuration} from '../../services/mediaMetadata';
 import {DurationField} from './DurationField';

@@ -1,6 +1,7 @@
 import {z} from 'zod/v3';
 import {type LiveClass, liveClassSchema} from '../liveClass';
 import {formatLocalTime, parseLocalTime} from './classTime';
+import {createLinkSchema} from './link';
 
 /** Allows adding a class that has only just begun. */
 const LATE_START_TOLERANCE_MS = 15 * 60_000;
@@ -11,8 +12,9 @@ export function createClassInputSchema(
   nowMs: number,
 ) {
   return liveClassSchema
-    .pick({title: true, durationMin: true, streamUrl: true})
+    .pick({title: true, durationMin: true})
     .extend({
+      streamUrl: createLinkSchema(),
       startsAt: liveClassSchema.shape.startsAt.refine(
         startsAt =>
           startsAt === stored?.startsAt ||

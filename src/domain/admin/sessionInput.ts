@@ -1,10 +1,8 @@
 import {z} from 'zod/v3';
-import {httpsUrlSchema} from '../liveClass';
 import {mediaFileSchema} from '../mediaFile';
 import {chapterSchema, type Session, sessionSchema} from '../session';
+import {createLinkSchema} from './link';
 import {findCaptionError, findChapterError} from './timeline';
-
-export const HTTPS_MESSAGE = 'Enter a full link that starts with https://';
 
 export const MISSING_CONTENT_MESSAGES = {
   mediaUrl: 'A published session needs a recording.',
@@ -21,21 +19,6 @@ const captionInputSchema = z.object({
   endSec: z.number(),
   text: z.string(),
 });
-
-export function isHttpsUrl(text: string): boolean {
-  return httpsUrlSchema.safeParse(text).success;
-}
-
-/** An unchanged link is accepted whatever its form, since it may be a MediaStore reference. */
-function createLinkSchema(storedLink: string | undefined) {
-  return z
-    .string()
-    .trim()
-    .refine(
-      link => link === '' || link === storedLink || isHttpsUrl(link),
-      HTTPS_MESSAGE,
-    );
-}
 
 /** The field that must be filled in before the session can be published, if any. */
 export function findMissingContent(session: {
@@ -61,10 +44,11 @@ export function createSessionInputSchema(stored: Session | undefined) {
       description: shape.description.unwrap().trim(),
       props: shape.props.unwrap().trim(),
       caution: shape.caution.unwrap().trim(),
-      posterUrl: createLinkSchema(stored?.posterUrl),
+      posterUrl: createLinkSchema('', stored?.posterUrl),
       mediaType: shape.mediaType,
       techniqueId: shape.techniqueId.unwrap().nullable(),
-      mediaUrl: createLinkSchema(stored?.mediaUrl),
+      // The stored value may be a MediaStore reference.
+      mediaUrl: createLinkSchema('', stored?.mediaUrl),
       /** A file whose pieces have all been uploaded. It replaces `mediaUrl`. */
       upload: mediaFileSchema.strict().nullable(),
       durationSec: shape.durationSec,

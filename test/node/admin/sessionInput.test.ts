@@ -18,6 +18,7 @@ function listIssues(fields) {
 test.each([
   'http://example.com/a.mp4',
   'example.com/a.mp4',
+  'https://example.com/a.mp4 Passcode: 1234',
   'data:text/html,hello',
   'another-session.m4a',
 ])('the link %s is rejected', link => {
