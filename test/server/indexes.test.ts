@@ -1,12 +1,7 @@
 import indexConfig from '../../firestore.indexes.json';
-import {
-  createApiCaller,
-  createPractitioner,
-  stack,
-  writeClass,
-} from '../support';
+import {createApiCaller, createInstructor, stack, writeClass} from '../support';
 import {runTickBefore} from './harness/announcements';
-import {ALL_ROUTES} from './harness/routes';
+import {ADMIN_ROUTES, ALL_ROUTES} from './harness/routes';
 
 /** The emulator enforces no index, but reports those that its queries so far would need. */
 async function fetchRequiredIndexes() {
@@ -23,8 +18,8 @@ async function fetchRequiredIndexes() {
 }
 
 test('every query has its index in firestore.indexes.json', async () => {
-  const api = createApiCaller(await createPractitioner());
-  for (const {request} of ALL_ROUTES) {
+  const api = createApiCaller(await createInstructor());
+  for (const {request} of [...ALL_ROUTES, ...ADMIN_ROUTES]) {
     await api.request(request);
   }
   await runTickBefore(await writeClass(), 15);

@@ -6,6 +6,7 @@ import {
   buildCompletion,
   callDeleteAccount,
   createApiCaller,
+  createInstructor,
   createPractitioner,
   firestore,
   MINUTE_MS,
@@ -17,7 +18,7 @@ import {
 import {deleteRecipients} from '../support/recipients';
 import {serveFunction} from '../support/serveFunction';
 import {createTestFunctions} from './harness/dependencies';
-import {PROFILE_INPUT} from './harness/routes';
+import {ADMIN_UPLOAD_ROUTE, PROFILE_INPUT} from './harness/routes';
 
 const outputDirectory = path.join(stack.runDirectory, 'production-functions');
 
@@ -101,4 +102,65 @@ test('an account can be deleted', async () => {
   );
   expect(response.status).toBe(200);
   expect(await readUserDocuments(user.uid)).toEqual({});
+});
+
+describe('the admin function', () => {
+  const PARAMETERS = {
+    WEB_API_KEY: 'web-api-key',
+    FUNCTIONS_URL: 'https://functions.example.com',
+  };
+
+  function callAdmin(method, url, data = undefined) {
+    return serveFunction(production.admin, baseUrl =>
+      createApiCaller(user, baseUrl).request({method, url, data}),
+    );
+  }
+
+  beforeEach(async () => {
+    Object.assign(process.env, PARAMETERS);
+    user = await createInstructor();
+  });
+
+  test.each(['/', '/delete-account'])(
+    'serves %s with its parameters and no address of the stack',
+    async url => {
+      const {data, headers} = await callAdmin('GET', url);
+      expect(data).toContain(
+        JSON.stringify({
+          apiKey: PARAMETERS.WEB_API_KEY,
+          functionsUrl: PARAMETERS.FUNCTIONS_URL,
+          hasMediaStore: false,
+        }),
+      );
+      expect(data + headers['content-security-policy']).not.toContain(
+        stack.authEmulatorUrl,
+      );
+    },
+  );
+
+  test.each(Object.keys(PARAMETERS))('names a missing %s', async name => {
+    delete process.env[name];
+    const response = await callAdmin('GET', '/');
+    expect(response.status).toBe(503);
+    expect(response.data.error.message).toContain(name);
+  });
+
+  test('refuses an upload and names the cause', async () => {
+    const response = await callAdmin(
+      'PUT',
+      `/api${ADMIN_UPLOAD_ROUTE.request.url}`,
+    );
+    expect(response.data.error.message).toContain('needs a media store');
+  });
+
+  test.each([
+    ['https://example.com/session.m4a', 204],
+    ['upload.m4a', 409],
+  ])('answers the publishing of %s with %d', async (mediaUrl, status) => {
+    const {id} = await writeSession({mediaUrl, published: false});
+    const response = await callAdmin('PATCH', `/api/sessions/${id}`, {
+      published: true,
+    });
+    expect(response.status).toBe(status);
+  });
 });
