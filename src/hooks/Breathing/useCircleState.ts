@@ -23,20 +23,29 @@ export function useCircleState(
   onStall: () => void,
 ): SharedValue<CircleState> {
   const circleState = useSharedValue<CircleState>({size: 0, shimmer: 0});
+  const minOffsetMs = useSharedValue(0);
   const pausedAtMs = status === 'running' ? null : elapsedMs;
 
   const frameCallback = useFrameCallback(
     useCallback(
       ({timestamp, timeSincePreviousFrame}: FrameInfo) => {
         'worklet';
-        // `timestamp` is on the clock of the JS thread's performance.now(). A worklet's
-        // own performance.now() is not: on iOS it also counts the device's sleep.
-        circleState.set(getCircleState(timeline, timestamp - originMs));
-        if ((timeSincePreviousFrame ?? 0) > STALL_THRESHOLD_MS) {
+        // `timestamp` is on the clock of the JS thread's performance.now(). A worklet's own
+        // performance.now() is not, since on iOS it includes the device's sleep. It only
+        // measures how late a frame runs: a delayed frame can keep its old timestamp.
+        const offsetMs = performance.now() - timestamp;
+        if (timeSincePreviousFrame === null || offsetMs < minOffsetMs.get()) {
+          minOffsetMs.set(offsetMs);
+        }
+        const delayMs = offsetMs - minOffsetMs.get();
+        circleState.set(
+          getCircleState(timeline, timestamp + delayMs - originMs),
+        );
+        if ((timeSincePreviousFrame ?? 0) + delayMs > STALL_THRESHOLD_MS) {
           scheduleOnRN(onStall);
         }
       },
-      [circleState, onStall, originMs, timeline],
+      [circleState, minOffsetMs, onStall, originMs, timeline],
     ),
   );
 

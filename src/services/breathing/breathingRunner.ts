@@ -12,9 +12,6 @@ import {
 } from '../../domain/breathing/run';
 import type {Timeline} from '../../domain/breathing/timeline';
 
-// React Native provides this global, but its types omit it.
-declare const performance: {now(): number};
-
 /** `delayMs` is the time since the chosen length finished. */
 type CompletionHandler = (delayMs: number) => void;
 

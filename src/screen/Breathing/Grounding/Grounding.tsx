@@ -51,6 +51,23 @@ export function Grounding() {
     }
   }
 
+  // With large text it scrolls, so that it never covers the instruction.
+  const footer = (
+    <ScreenFooter style={styles.footer}>
+      <Button
+        label={isLastStep ? 'Done' : 'Next'}
+        onPress={goToNextStep}
+        style={styles.action}
+      />
+      <TextButton
+        label="Need urgent help?"
+        isCentered
+        onPress={() => navigation.navigate('Safety')}
+        style={styles.action}
+      />
+    </ScreenFooter>
+  );
+
   return (
     <Screen>
       <ScreenHeader
@@ -64,43 +81,34 @@ export function Grounding() {
         indicatorStyle="white"
         onLayout={onLayout}
         style={styles.fill}
-        contentContainerStyle={styles.content}>
-        <SegmentedProgress
-          filledCount={stepNumber}
-          segmentCount={GROUNDING_STEPS.length}
-        />
-        <View style={styles.step}>
-          {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText && (
-            <GlowRing size={160}>
-              <Icon source={step.icon} size={44} />
-            </GlowRing>
-          )}
-          <AppText variant="overline" color="accent">
-            Step {stepNumber} of {GROUNDING_STEPS.length}
-          </AppText>
-          <View aria-live="polite" collapsable={false} style={styles.text}>
-            <AppText role="heading" variant="title" isCentered>
-              {step.title}
+        contentContainerStyle={styles.scrollContent}>
+        <View style={styles.content}>
+          <SegmentedProgress
+            filledCount={stepNumber}
+            segmentCount={GROUNDING_STEPS.length}
+          />
+          <View style={styles.step}>
+            {height >= MIN_ILLUSTRATED_HEIGHT && !isLargeText && (
+              <GlowRing size={160}>
+                <Icon source={step.icon} size={44} />
+              </GlowRing>
+            )}
+            <AppText variant="overline" color="accent">
+              Step {stepNumber} of {GROUNDING_STEPS.length}
             </AppText>
-            <AppText color="textSecondary" isCentered>
-              {step.instruction}
-            </AppText>
+            <View aria-live="polite" collapsable={false} style={styles.text}>
+              <AppText role="heading" variant="title" isCentered>
+                {step.title}
+              </AppText>
+              <AppText color="textSecondary" isCentered>
+                {step.instruction}
+              </AppText>
+            </View>
           </View>
         </View>
+        {isLargeText && footer}
       </ScrollView>
-      <ScreenFooter style={styles.footer}>
-        <Button
-          label={isLastStep ? 'Done' : 'Next'}
-          onPress={goToNextStep}
-          style={styles.action}
-        />
-        <TextButton
-          label="Need urgent help?"
-          isCentered
-          onPress={() => navigation.navigate('Safety')}
-          style={styles.action}
-        />
-      </ScreenFooter>
+      {!isLargeText && footer}
     </Screen>
   );
 }

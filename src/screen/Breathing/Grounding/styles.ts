@@ -3,6 +3,7 @@ import {spacing} from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
+  scrollContent: {flexGrow: 1},
   content: {
     flexGrow: 1,
     gap: spacing.md,

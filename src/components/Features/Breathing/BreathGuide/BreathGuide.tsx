@@ -64,7 +64,7 @@ export function BreathGuide({
         <GuideMessage
           hint={
             isPaused
-              ? 'Carry on when you like'
+              ? 'Take your time'
               : getSegmentHint(options.techniqueId, kind)
           }
           creditedDate={creditedDate}
