@@ -12,6 +12,7 @@ const GENERATED_DIRECTORIES = [
   'android/build',
   'build',
   'coverage',
+  'dev/catalogue/build',
   'ios/build',
   'ios/Pods',
   'test-results',
@@ -35,5 +36,7 @@ module.exports = mergeConfig(defaultConfig, {
     blockList: GENERATED_DIRECTORIES.map(createDirectoryPattern).concat(
       defaultConfig.resolver.blockList,
     ),
+    // Without 'module', @hookform/resolvers adds react-hook-form's CommonJS build beside its ES one.
+    resolverMainFields: ['react-native', 'browser', 'module', 'main'],
   },
 });

@@ -84,6 +84,7 @@ test.each(Object.keys(SETTINGS))(
 
 test.each([
   ['build/stacks/1/functions/package.json', true],
+  ['dev/catalogue/build/tmp-1/voice.wav', true],
   ['test-results/1/report.json', true],
   ['android/app/build/generated/index.js', true],
   ['node_modules/pretty-format/build/index.js', false],
