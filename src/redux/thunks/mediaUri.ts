@@ -1,13 +1,52 @@
 import type {ListedSession} from '../../domain/session';
 import {fetchMediaAddress} from '../../services/api/catalogueApi';
-import {requireUid} from '../selectors/account';
+import {logFailure} from '../../services/logging';
+import {getMediaUrlCache} from '../../services/playback/mediaUrlCache';
+import {requireUid, selectUid} from '../selectors/account';
+import {selectIsDownloaded} from '../selectors/downloads';
 import {selectIsOnline} from '../selectors/runtime';
 import type {AppThunk} from '../store';
 import {findLocalMediaUri} from './localMedia';
 
+/** Bounds the requests that scrolling a long list causes. */
+const MAX_PREFETCH_COUNT = 24;
+
+function getCacheKey(uid: string, {id, mediaVersion}: ListedSession): string {
+  return `${uid}:${id}:${mediaVersion}`;
+}
+
+/** Saves the Player a round trip, and the function's cold start. No media is transferred. */
+export function prefetchMediaUrl(session: ListedSession): AppThunk {
+  return async (_dispatch, getState, {api}) => {
+    const state = getState();
+    const uid = selectUid(state);
+    const isStreamed =
+      session.mediaType !== 'animated' &&
+      selectIsOnline(state) &&
+      !selectIsDownloaded(state, session.id);
+    if (uid === null || !isStreamed) {
+      return;
+    }
+    const cache = getMediaUrlCache(api);
+    const key = getCacheKey(uid, session);
+    if (cache.has(key) || cache.size >= MAX_PREFETCH_COUNT) {
+      return;
+    }
+    const requestedAtMs = Date.now();
+    cache.set(key, {url: null, requestedAtMs});
+    try {
+      const {url} = await fetchMediaAddress(api, uid, session.id);
+      cache.set(key, {url, requestedAtMs});
+    } catch (error) {
+      cache.delete(key);
+      logFailure('Prefetching a media URL', error);
+    }
+  };
+}
+
 /**
  * Resolves to the downloaded file, else to a URL, or to null when offline without a download.
- * A download that is `failedUri` is streamed instead when that is possible.
+ * After a failure the URL is a fresh one, and a download that is `failedUri` is streamed instead.
  */
 export function resolveMediaUri(
   session: ListedSession,
@@ -19,11 +58,11 @@ export function resolveMediaUri(
     if (isLocalUsable || !selectIsOnline(getState())) {
       return localUri;
     }
-    const {url} = await fetchMediaAddress(
-      api,
-      requireUid(getState()),
-      session.id,
-    );
-    return url;
+    const uid = requireUid(getState());
+    const prefetched = getMediaUrlCache(api).get(getCacheKey(uid, session));
+    if (prefetched?.url && failedUri === null) {
+      return prefetched.url;
+    }
+    return (await fetchMediaAddress(api, uid, session.id)).url;
   };
 }

@@ -58,6 +58,14 @@ export async function pressPlay(page: Page, name: string | RegExp = /^Play/) {
   await expectAdvancing(page);
 }
 
+/** For benchmarks, which must leave the clock alone. */
+export async function startWithoutLeadIn(page: Page, {category}) {
+  await getButton(page, /^Play/).click();
+  if (category === 'full') {
+    await getButton(page, 'Start now').click();
+  }
+}
+
 /** Stops the clock during the lead-in, so that it cannot run out before `inspectLeadIn` has finished. */
 export async function skipLeadIn(page: Page, inspectLeadIn = async () => {}) {
   await page.clock.setFixedTime(Date.now());

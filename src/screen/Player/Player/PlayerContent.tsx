@@ -57,6 +57,7 @@ export const PlayerContent = memo(function PlayerViews() {
       collapsable={false}
       onLayout={layout.onLayout}
       onStartShouldSetResponderCapture={restartIdleTimeouts}
+      onMoveShouldSetResponderCapture={restartIdleTimeouts}
       style={[styles.fill, layout.safeAreaPadding]}>
       <Gradient name={gradient} />
       {isFocused && (isFullScreen || dimming.isDimmed) && <StatusBar hidden />}

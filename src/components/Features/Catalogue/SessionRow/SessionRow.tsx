@@ -9,6 +9,7 @@ import {formatMinutes} from '../../../../domain/duration';
 import type {ListedSession, MediaType} from '../../../../domain/session';
 import {useOpenSession} from '../../../../hooks/Catalogue/useOpenSession';
 import {useIsLargeText} from '../../../../hooks/General/useIsLargeText';
+import {useMediaUrlPrefetch} from '../../../../hooks/Player/useMediaUrlPrefetch';
 import {AppText} from '../../../UI/AppText';
 import {Card} from '../../../UI/Card';
 import {IconLabel} from '../../../UI/IconLabel';
@@ -45,6 +46,7 @@ export const SessionRow = memo(function SessionCard({
 }: SessionRowProps) {
   const openSession = useOpenSession();
   const isLargeText = useIsLargeText();
+  useMediaUrlPrefetch(isLocked ? null : session);
   return (
     <Card
       accessible

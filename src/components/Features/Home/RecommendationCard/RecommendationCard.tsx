@@ -4,6 +4,7 @@ import {PAIN_AREAS} from '../../../../domain/answers';
 import {formatMinutes} from '../../../../domain/duration';
 import type {Recommendation} from '../../../../domain/recommendation';
 import {useOpenSession} from '../../../../hooks/Catalogue/useOpenSession';
+import {useMediaUrlPrefetch} from '../../../../hooks/Player/useMediaUrlPrefetch';
 import {AppText} from '../../../UI/AppText';
 import {Card} from '../../../UI/Card';
 import {Icon} from '../../../UI/Icon';
@@ -22,6 +23,7 @@ function describeReason(matchedTag: Recommendation['matchedTag']): string {
 
 export function RecommendationCard({session, matchedTag}: Recommendation) {
   const openSession = useOpenSession();
+  useMediaUrlPrefetch(session);
   return (
     <Card onPress={() => openSession(session)} style={styles.card}>
       <SessionArtwork session={session} style={styles.artwork} />
