@@ -10,6 +10,16 @@ const persistedUserSchema = z.object({
   stsTokenManager: z.object({refreshToken: z.string()}),
 });
 
+const tokenRejectionSchema = z.object({
+  error: z.object({
+    message: z
+      .string()
+      .regex(
+        /^(INVALID_REFRESH_TOKEN|TOKEN_EXPIRED|USER_DISABLED|USER_NOT_FOUND)/,
+      ),
+  }),
+});
+
 export interface StoredCredential {
   key: string;
   json: string;
@@ -43,7 +53,7 @@ export function removeStoredCredential(
   return removeKeys(storage, CREDENTIAL_KEY_PREFIX);
 }
 
-/** Firebase answers 400 to a revoked token or a deleted user. Any other failure rejects. */
+/** Rejects on a failure that says nothing about the token, such as an outage or an invalid API key. */
 export async function isRefreshTokenValid(
   tokenUrl: string,
   refreshToken: string,
@@ -54,8 +64,14 @@ export async function isRefreshTokenValid(
     {
       headers: {'Content-Type': 'application/x-www-form-urlencoded'},
       timeout: TOKEN_REQUEST_TIMEOUT_MS,
-      validateStatus: status => status === 200 || status === 400,
+      validateStatus: null,
     },
   );
+  if (
+    response.status !== 200 &&
+    !tokenRejectionSchema.safeParse(response.data).success
+  ) {
+    throw new Error(`The token endpoint returned status ${response.status}`);
+  }
   return response.status === 200;
 }

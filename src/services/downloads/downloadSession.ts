@@ -77,22 +77,31 @@ async function attemptDownload(job: DownloadJob): Promise<Download> {
 
 /** Resolves to the download as "done" or "failed", or as "queued" if `signal` aborted it. */
 export async function downloadSession(job: DownloadJob): Promise<Download> {
-  for (let retryCount = 0; !job.signal.aborted; retryCount += 1) {
+  const {files, download, signal} = job;
+  let failureCount = 0;
+  let maxStoredBytes = 0;
+
+  while (!signal.aborted) {
     try {
       return await attemptDownload(job);
     } catch (error) {
-      if (job.signal.aborted) {
+      if (signal.aborted) {
         break;
       }
       logFailure('Downloading a session', error);
       if (error instanceof StorageFullError) {
-        return {...job.download, state: 'failed', failure: 'storage-full'};
+        return {...download, state: 'failed', failure: 'storage-full'};
       }
-      if (retryCount === MAX_RETRY_COUNT) {
-        return {...job.download, state: 'failed', failure: 'transfer'};
-      }
-      await sleep(getBackoffMs(retryCount + 1), job.signal);
     }
+    // Progress resets the count: iOS cuts the transfer each time it suspends the app.
+    const storedBytes =
+      (await files.getSize(getDownloadFileNames(download).partial)) ?? 0;
+    failureCount = storedBytes > maxStoredBytes ? 1 : failureCount + 1;
+    maxStoredBytes = Math.max(maxStoredBytes, storedBytes);
+    if (failureCount > MAX_RETRY_COUNT) {
+      return {...download, state: 'failed', failure: 'transfer'};
+    }
+    await sleep(getBackoffMs(failureCount), signal);
   }
-  return {...job.download, state: 'queued'};
+  return {...download, state: 'queued'};
 }

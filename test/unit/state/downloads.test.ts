@@ -167,6 +167,17 @@ describe('an interrupted download', () => {
     expectIntactDownload();
   });
 
+  test('gets three more retries after each stored segment', async () => {
+    files.respond.mockImplementation(async request => {
+      if (files.respond.mock.calls.length % 4 !== 0) {
+        throw new Error('Connection lost');
+      }
+      return serveRange(request);
+    });
+    await requestDownload(ALL_RETRIES_MS);
+    expectIntactDownload();
+  });
+
   test('leaves no file when it is cancelled', async () => {
     await stallAfterFirstSegment();
     store.dispatch(downloadRemoved(SESSION.id));

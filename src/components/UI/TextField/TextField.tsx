@@ -58,15 +58,17 @@ export function TextField({
           />
         )}
       </View>
-      {message !== undefined && (
-        <AppText
-          aria-live="polite"
-          variant="secondary"
-          color={error ? 'accent' : 'textSecondary'}
-          style={styles.caption}>
-          {message}
-        </AppText>
-      )}
+      {/* `Text` ignores `aria-live` on Android. */}
+      <View aria-live="polite" collapsable={false}>
+        {message !== undefined && (
+          <AppText
+            variant="secondary"
+            color={error ? 'accent' : 'textSecondary'}
+            style={styles.caption}>
+            {message}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

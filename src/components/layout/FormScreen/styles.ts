@@ -2,5 +2,5 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme/tokens';
 
 export const styles = StyleSheet.create({
-  content: {gap: spacing.gutter, paddingTop: spacing.lg},
+  content: {gap: spacing.lg, paddingTop: spacing.lg},
 });

@@ -33,7 +33,7 @@ export function Onboarding() {
           filledCount={stepNumber}
           segmentCount={ANSWER_FIELDS.length}
         />
-        <View aria-live="polite" style={styles.question}>
+        <View aria-live="polite" collapsable={false} style={styles.question}>
           <AppText variant="overline" color="accent">
             Step {stepNumber} of {ANSWER_FIELDS.length}
           </AppText>

@@ -24,7 +24,7 @@ export function CompletionPanel({localDate}: CompletionPanelProps) {
   const today = useToday();
   useAnnouncement(TITLE);
   return (
-    <View aria-live="polite" style={styles.panel}>
+    <View aria-live="polite" collapsable={false} style={styles.panel}>
       <GlowRing size={160} color="accent" glowColor="accent">
         <Icon source={Sparkles} size={44} color="accent" />
       </GlowRing>

@@ -40,14 +40,11 @@ export function MonthCalendar({today, practisedDays}: MonthCalendarProps) {
           variant="plain"
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="heading"
-          isCentered
-          style={styles.column}>
-          {formatMonth(monthStart)}
-        </AppText>
+        <View aria-live="polite" collapsable={false} style={styles.column}>
+          <AppText role="heading" variant="heading" isCentered>
+            {formatMonth(monthStart)}
+          </AppText>
+        </View>
         <IconButton
           icon={ChevronRight}
           label="Next month"
