@@ -19,7 +19,7 @@ export function Journey() {
       <ScreenBody>
         <TabTitle>Journey</TabTitle>
         <AppText color="textSecondary">
-          Five modules, one step at a time, with no deadline.
+          One step at a time, with no deadline.
         </AppText>
         {modules ? (
           <ResourceNotice
