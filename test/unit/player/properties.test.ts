@@ -19,6 +19,8 @@ const ACTIONS = {
   },
   seekFromLockScreen(playback, amount) {
     playback.media.positionSec = amount % 1200;
+    // With no event at all before the end, a seek is indistinguishable from playing.
+    return playback.advance(0.5);
   },
   toggleFromLockScreen: ({media}) =>
     media.setPlayingExternally(!media.isPlaying),
@@ -42,13 +44,24 @@ const ACTIONS = {
     ),
 };
 
-const stepsArbitrary = fc.array(
-  fc.tuple(
-    fc.constantFrom(...Object.keys(ACTIONS), 'restartApp'),
-    fc.integer({min: 0, max: NIDRA.durationSec}),
+const stepArbitrary = fc.tuple(
+  fc.oneof(
+    {arbitrary: fc.constantFrom(...Object.keys(ACTIONS)), weight: 5},
+    fc.constant('restartApp'),
   ),
-  {maxLength: 30, size: 'max'},
+  fc.integer({min: 0, max: NIDRA.durationSec}),
 );
+
+// Many runs start on either side of the completion threshold, which few would reach by chance.
+const stepsArbitrary = fc
+  .tuple(
+    fc.constantFrom(0, 1430, 1450),
+    fc.array(stepArbitrary, {maxLength: 30, size: 'max'}),
+  )
+  .map(([initialSec, steps]) => [
+    ['advanceWithLateEvent', initialSec],
+    ...steps,
+  ]);
 
 /** Runs one play-through, which stops at its end or when its resume position lapses. */
 async function simulatePlayThrough(platform, steps) {
@@ -60,7 +73,10 @@ async function simulatePlayThrough(platform, steps) {
     if (name === 'restartApp') {
       const {startedAtMs} = playback.getState();
       await playback.store.stop();
+      // Clearing the killed app's timers also resets Jest's clock.
+      const nowMs = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(nowMs);
       playback = await startPlaying(NIDRA, {
         platform,
         services: playback.services,
@@ -103,7 +119,7 @@ function assertProperty(checkResult) {
         checkResult(await simulatePlayThrough(platform, steps));
       },
     ),
-    {seed: 20270107, numRuns: 100},
+    {seed: 20270107, numRuns: 150},
   );
 }
 

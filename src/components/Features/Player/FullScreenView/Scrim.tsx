@@ -3,9 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {playerColors} from '../../../../theme/player';
 
-/** Darkens the picture towards `edge`, so that white text is legible over any video. */
+// The top one never fades, and may lie over the instructor's face.
+const EDGE_OPACITIES = {top: 0.5, bottom: 0.85};
+
+/** Darkens the picture towards `edge` for the white text and controls. */
 export function Scrim({edge}: {edge: 'top' | 'bottom'}) {
   const id = useId();
+  const edgeOpacity = EDGE_OPACITIES[edge];
   const edgeY = edge === 'top' ? 0 : 1;
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -19,12 +23,12 @@ export function Scrim({edge}: {edge: 'top' | 'bottom'}) {
             <Stop
               offset={0}
               stopColor={playerColors.letterbox}
-              stopOpacity={0.78}
+              stopOpacity={edgeOpacity}
             />
             <Stop
               offset={0.6}
               stopColor={playerColors.letterbox}
-              stopOpacity={0.5}
+              stopOpacity={edgeOpacity * 0.6}
             />
             <Stop
               offset={1}

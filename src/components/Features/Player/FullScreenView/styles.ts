@@ -2,6 +2,12 @@ import {StyleSheet} from 'react-native';
 import {playerColors} from '../../../../theme/player';
 import {radii, spacing} from '../../../../theme/tokens';
 
+const TEXT_SHADOW = {
+  textShadowColor: playerColors.letterbox,
+  textShadowOffset: {width: 0, height: 1},
+  textShadowRadius: 4,
+};
+
 export const styles = StyleSheet.create({
   overlay: {position: 'absolute', inset: 0, justifyContent: 'flex-end'},
   topScrim: {position: 'absolute', top: 0, left: 0, right: 0, height: 140},
@@ -15,9 +21,14 @@ export const styles = StyleSheet.create({
   },
   headline: {pointerEvents: 'none'},
   headlineRow: {flexDirection: 'row', gap: spacing.gutter},
-  chapter: {flex: 1},
-  nextChapter: {fontSize: 32, lineHeight: 40, fontWeight: '400'},
-  timeLeft: {flexShrink: 0, fontVariant: ['tabular-nums']},
+  chapter: {...TEXT_SHADOW, flex: 1},
+  nextChapter: {
+    ...TEXT_SHADOW,
+    fontSize: 32,
+    lineHeight: 40,
+    fontWeight: '400',
+  },
+  timeLeft: {...TEXT_SHADOW, flexShrink: 0, fontVariant: ['tabular-nums']},
   backing: {borderRadius: radii.card, backgroundColor: playerColors.backing},
   leadIn: {
     alignSelf: 'center',

@@ -9,7 +9,7 @@ import {Button} from '../../../UI/Button';
 import {GlowRing} from '../../../UI/GlowRing';
 import {styles} from './styles';
 
-const TITLE = 'Make your way to the mat';
+const TITLE = 'A moment to get settled';
 
 export function LeadIn() {
   const {sendEvent} = usePlaybackController();
