@@ -29,7 +29,7 @@ export function usePlayerLayout() {
     width,
     height,
     isCompact: isLargeText || height < COMPACT_HEIGHT,
-    isVeryCompact: isLargeText && height < COMPACT_HEIGHT,
+    isVeryCompact: isLargeText && width < height && height < COMPACT_HEIGHT,
     isLandscape: width > height,
     pictureHeight: Math.min(
       width / VIDEO_ASPECT_RATIO,

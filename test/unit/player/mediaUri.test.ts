@@ -19,29 +19,39 @@ async function startWithPrefetchedUrls(sessions = [MEDITATION]) {
 
 test('a prefetched URL is used', async () => {
   const {dispatch} = await startWithPrefetchedUrls();
-  expect(await dispatch(resolveMediaUri(MEDITATION, null))).toMatch(/=1$/);
+  expect(await dispatch(resolveMediaUri(MEDITATION, null))).toMatch(
+    /signature=1$/,
+  );
 });
 
 test('a prefetched URL is not used after a failure', async () => {
   const {dispatch} = await startWithPrefetchedUrls();
   const failedUri = await dispatch(resolveMediaUri(MEDITATION, null));
-  expect(await dispatch(resolveMediaUri(MEDITATION, failedUri))).toMatch(/=2$/);
+  expect(await dispatch(resolveMediaUri(MEDITATION, failedUri))).toMatch(
+    /signature=2$/,
+  );
 });
 
 test('a prefetched URL is not used after 6 hours', async () => {
   const {dispatch} = await startWithPrefetchedUrls();
   advanceWallClock(6 * 3600);
-  expect(await dispatch(resolveMediaUri(MEDITATION, null))).toMatch(/=2$/);
+  expect(await dispatch(resolveMediaUri(MEDITATION, null))).toMatch(
+    /signature=2$/,
+  );
 });
 
 test('a prefetched URL is not used for new media', async () => {
   const {dispatch} = await startWithPrefetchedUrls();
   const session = {...MEDITATION, mediaVersion: 2};
-  expect(await dispatch(resolveMediaUri(session, null))).toMatch(/=2$/);
+  expect(await dispatch(resolveMediaUri(session, null))).toMatch(
+    /signature=2$/,
+  );
 });
 
 test('a long list prefetches at most 24 URLs', async () => {
   const sessions = Array.from({length: 100}, () => buildListedSession());
   const {dispatch} = await startWithPrefetchedUrls(sessions);
-  expect(await dispatch(resolveMediaUri(sessions[99], null))).toMatch(/=25$/);
+  expect(await dispatch(resolveMediaUri(sessions[99], null))).toMatch(
+    /signature=25$/,
+  );
 });

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useAnnouncement} from '../../../../hooks/General/useAnnouncement';
+import {useIsLargeText} from '../../../../hooks/General/useIsLargeText';
 import {
   usePlayback,
   usePlaybackController,
@@ -16,19 +17,20 @@ export function LeadIn() {
   const remainingSec = usePlayback(state =>
     Math.round(state.leadInRemainingSec),
   );
+  const isLargeText = useIsLargeText();
   useAnnouncement(TITLE);
   return (
-    <View style={styles.row}>
-      <GlowRing size={116}>
+    <View style={[styles.row, isLargeText && styles.topAligned]}>
+      <GlowRing size={isLargeText ? 72 : 116}>
         <AppText
           role="timer"
           variant="display"
           allowFontScaling={false}
-          style={styles.count}>
+          style={!isLargeText && styles.count}>
           {remainingSec}
         </AppText>
       </GlowRing>
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.buttonFirst]}>
         <AppText aria-live="polite" variant="heading">
           {TITLE}
         </AppText>

@@ -8,6 +8,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.md,
   },
+  topAligned: {alignItems: 'flex-start', gap: spacing.xs},
+  buttonFirst: {flexDirection: 'column-reverse'},
   count: {fontSize: 48, lineHeight: 58},
   text: {flexShrink: 1, gap: spacing.sm},
 });

@@ -1,4 +1,5 @@
-import {View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {ScrollView, View} from 'react-native';
 import type {CaptionTrack} from '../../../../hooks/Player/useCaptions';
 import {useCompletionNotice} from '../../../../hooks/Player/useCompletionNotice';
 import type {SheetName} from '../../../../hooks/Player/useOpenSheet';
@@ -8,7 +9,6 @@ import {
 } from '../../../../hooks/Player/usePlayback';
 import type {PlayerLayout} from '../../../../hooks/Player/usePlayerLayout';
 import {useWarnedChapter} from '../../../../hooks/Player/useWarnedChapter';
-import {ScreenBody} from '../../../layout/ScreenBody';
 import {ScreenFooter} from '../../../layout/ScreenFooter';
 import {CompletionNotice} from '../../Completion/CompletionNotice';
 import {BlockedDownloadNotice} from '../BlockedDownloadNotice';
@@ -47,13 +47,25 @@ export function PlayingView({
   // With little room, a pressing notice comes first so that it is seen without scrolling.
   const areNoticesFirst =
     isCompact && (hasFailed || isProminent || warnedChapter !== undefined);
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (areNoticesFirst) {
+      scrollView.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [areNoticesFirst]);
 
   return (
     <View style={[styles.fill, isLandscape && styles.columns]}>
       <View style={styles.fill}>
-        <ScreenBody
-          isFocusable
-          contentStyle={[styles.body, areNoticesFirst && styles.reversed]}>
+        <ScrollView
+          ref={scrollView}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          indicatorStyle="white"
+          contentContainerStyle={[
+            styles.body,
+            areNoticesFirst && styles.reversed,
+          ]}>
           <View
             style={[
               styles.group,
@@ -75,7 +87,7 @@ export function PlayingView({
             )}
             <BlockedDownloadNotice />
           </View>
-        </ScreenBody>
+        </ScrollView>
       </View>
       <ScreenFooter
         style={[

@@ -4,7 +4,13 @@ import {spacing} from '../../../../theme/tokens';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   columns: {flexDirection: 'row'},
-  body: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.sm},
+  body: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   reversed: {flexDirection: 'column-reverse'},
   group: {gap: spacing.sm},
   growing: {flexGrow: 1},
