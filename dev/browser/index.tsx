@@ -11,11 +11,13 @@ import {openBrowserFileStore} from './standIns/fileStore';
 import {browserHaptics} from './standIns/haptics';
 import {newTabBrowser} from './standIns/inAppBrowser';
 import {browserKeepAwake} from './standIns/keepAwake';
+import {correctMediaVolumeScale} from './standIns/mediaVolume';
 import {createBrowserNotifications} from './standIns/notifications';
 import {browserScreenReader} from './standIns/screenReader';
 
 // Off by default in a browser, which leaves hidden tabs focusable.
 enableScreens();
+correctMediaVolumeScale();
 
 const services = createServices(
   {

@@ -9,23 +9,27 @@ import {Button} from '../../../components/UI/Button';
 import {GlowRing} from '../../../components/UI/GlowRing';
 import {Icon} from '../../../components/UI/Icon';
 import {TextButton} from '../../../components/UI/TextButton';
+import {useIsLargeText} from '../../../hooks/General/useIsLargeText';
+import {useIsShortWindow} from '../../../hooks/General/useIsShortWindow';
 import {styles} from './styles';
 
 export function Welcome() {
   const navigation = useNavigation();
+const isShortWindow = useIsShortWindow();
+const isLargeText = useIsLargeText();
   return (
     <Screen>
       <ScreenBody>
         <View style={styles.hero}>
-          <GlowRing size={208}>
+          {!isShortWindow && !isLargeText && <GlowRing size={208}>
             <View style={styles.disc}>
               <Icon source={Sprout} size={52} color="accent" />
             </View>
-          </GlowRing>
+          </GlowRing>}
           <AppText role="heading" variant="display" isCentered>
             Medical Yoga
           </AppText>
-          <AppText color="textSecondary" isCentered style={styles.tagline}>
+          <AppText color="textSecondary" isCentered style={!isLargeText && styles.tagline}>
             Gentle practice for sore, busy and anxious days.
           </AppText>
         </View>

@@ -4,6 +4,8 @@ import {PAIN_AREAS} from '../../../../domain/answers';
 import {formatMinutes} from '../../../../domain/duration';
 import type {Recommendation} from '../../../../domain/recommendation';
 import {useOpenSession} from '../../../../hooks/Catalogue/useOpenSession';
+import {useIsLargeText} from '../../../../hooks/General/useIsLargeText';
+import {useIsShortWindow} from '../../../../hooks/General/useIsShortWindow';
 import {useMediaUrlPrefetch} from '../../../../hooks/Player/useMediaUrlPrefetch';
 import {AppText} from '../../../UI/AppText';
 import {Card} from '../../../UI/Card';
@@ -23,10 +25,12 @@ function describeReason(matchedTag: Recommendation['matchedTag']): string {
 
 export function RecommendationCard({session, matchedTag}: Recommendation) {
   const openSession = useOpenSession();
+const isShortWindow = useIsShortWindow();
+const isLargeText = useIsLargeText();
   useMediaUrlPrefetch(session);
   return (
-    <Card onPress={() => openSession(session)} style={styles.card}>
-      <SessionArtwork session={session} style={styles.artwork} />
+    <Card onPress={() => openSession(session)} style={[styles.card, isShortWindow && styles.row]}>
+      <SessionArtwork session={session} style={isShortWindow ? styles.sideArtwork : styles.artwork} />
       <View style={styles.body}>
         <View style={styles.text}>
           <AppText variant="overline" color="accent">
@@ -38,9 +42,7 @@ export function RecommendationCard({session, matchedTag}: Recommendation) {
           </AppText>
           <DownloadBadge session={session} />
         </View>
-        <View style={styles.playDisc}>
-          <Icon source={Play} size={20} color="ink" isFilled />
-        </View>
+        {!isLargeText && <View style={styles.playDisc}><Icon source={Play} size={20} color="ink" isFilled /></View>}
       </View>
     </Card>
   );

@@ -3,8 +3,10 @@ import {colors, radii, spacing} from '../../../../theme/tokens';
 
 export const styles = StyleSheet.create({
   card: {padding: 0, overflow: 'hidden'},
+  row: {flexDirection: 'row'},
   artwork: {width: '100%', aspectRatio: 2},
-  body: {
+  sideArtwork: {width: '34%'},
+  body: {flexGrow: 1, flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
