@@ -15,21 +15,26 @@ import {styles} from './styles';
 
 export function Welcome() {
   const navigation = useNavigation();
-const isShortWindow = useIsShortWindow();
-const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   return (
     <Screen>
       <ScreenBody>
         <View style={styles.hero}>
-          {!isShortWindow && !isLargeText && <GlowRing size={208}>
-            <View style={styles.disc}>
-              <Icon source={Sprout} size={52} color="accent" />
-            </View>
-          </GlowRing>}
+          {!isShortWindow && !isLargeText && (
+            <GlowRing size={208}>
+              <View style={styles.disc}>
+                <Icon source={Sprout} size={52} color="accent" />
+              </View>
+            </GlowRing>
+          )}
           <AppText role="heading" variant="display" isCentered>
             Medical Yoga
           </AppText>
-          <AppText color="textSecondary" isCentered style={!isLargeText && styles.tagline}>
+          <AppText
+            color="textSecondary"
+            isCentered
+            style={!isLargeText && styles.tagline}>
             Gentle practice for sore, busy and anxious days.
           </AppText>
         </View>

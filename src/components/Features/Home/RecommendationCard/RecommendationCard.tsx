@@ -25,12 +25,17 @@ function describeReason(matchedTag: Recommendation['matchedTag']): string {
 
 export function RecommendationCard({session, matchedTag}: Recommendation) {
   const openSession = useOpenSession();
-const isShortWindow = useIsShortWindow();
-const isLargeText = useIsLargeText();
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   useMediaUrlPrefetch(session);
   return (
-    <Card onPress={() => openSession(session)} style={[styles.card, isShortWindow && styles.row]}>
-      <SessionArtwork session={session} style={isShortWindow ? styles.sideArtwork : styles.artwork} />
+    <Card
+      onPress={() => openSession(session)}
+      style={[styles.card, isShortWindow && styles.row]}>
+      <SessionArtwork
+        session={session}
+        style={isShortWindow ? styles.sideArtwork : styles.artwork}
+      />
       <View style={styles.body}>
         <View style={styles.text}>
           <AppText variant="overline" color="accent">
@@ -42,7 +47,11 @@ const isLargeText = useIsLargeText();
           </AppText>
           <DownloadBadge session={session} />
         </View>
-        {!isLargeText && <View style={styles.playDisc}><Icon source={Play} size={20} color="ink" isFilled /></View>}
+        {!isLargeText && (
+          <View style={styles.playDisc}>
+            <Icon source={Play} size={20} color="ink" isFilled />
+          </View>
+        )}
       </View>
     </Card>
   );

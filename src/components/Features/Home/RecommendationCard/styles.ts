@@ -6,7 +6,9 @@ export const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   artwork: {width: '100%', aspectRatio: 2},
   sideArtwork: {width: '34%'},
-  body: {flexGrow: 1, flexShrink: 1,
+  body: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
