@@ -19,6 +19,8 @@ const TRANSFORMED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core free, which is half of a 2-core CI machine.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'app',

@@ -18,7 +18,6 @@ export const PAIN_ANSWERS = [...PAIN_AREAS, 'none'] as const;
 export const AVAILABLE_MINUTES = [5, 15, 30] as const;
 export const LEVELS = ['beginner', 'some', 'regular'] as const;
 
-export type Reason = (typeof REASONS)[number];
 export type PainArea = (typeof PAIN_AREAS)[number];
 export type PainAnswer = (typeof PAIN_ANSWERS)[number];
 export type AvailableMinutes = (typeof AVAILABLE_MINUTES)[number];

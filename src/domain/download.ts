@@ -14,7 +14,6 @@ export const downloadSchema = z.object({
 });
 
 export type Download = z.infer<typeof downloadSchema>;
-export type DownloadFailure = NonNullable<Download['failure']>;
 
 export function createDownload(session: ListedSession): Download {
   return {

@@ -4,7 +4,7 @@ import {titleSchema} from './session';
 const MINUTE_MS = 60_000;
 
 export const REMINDER_LEAD_MS = 15 * MINUTE_MS;
-export const JOIN_LEAD_MS = 10 * MINUTE_MS;
+const JOIN_LEAD_MS = 10 * MINUTE_MS;
 
 export const httpsUrlSchema = z
   .string()

@@ -1,5 +1,6 @@
 import {triggerPattern, type HapticEvent} from 'react-native-haptic-feedback';
-import type {HapticCue, Haptics} from '../services/device/haptics';
+import type {BreathCue} from '../domain/breathing/run';
+import type {Haptics} from '../services/device/haptics';
 
 function createTap(timeMs: number, intensity: number): HapticEvent {
   return {type: 'transient', time: timeMs, intensity, sharpness: 0.5};
@@ -16,7 +17,7 @@ function createPulse(timeMs: number, durationMs: number): HapticEvent {
 }
 
 // The rhythms differ as well as the intensities, because many Android motors have one amplitude.
-const PATTERNS: Record<HapticCue, HapticEvent[]> = {
+const PATTERNS: Record<BreathCue, HapticEvent[]> = {
   inhale: [createTap(0, 0.5), createTap(150, 0.7), createTap(300, 0.9)],
   hold: [createTap(0, 0.7)],
   exhale: [createPulse(0, 600)],

@@ -92,7 +92,7 @@ function lerpLeg(from: LegPose, to: LegPose, fraction: number): LegPose {
 }
 
 /** Interpolates two poses of the same scene. */
-export function lerpPose(from: Pose, to: Pose, fraction: number): Pose {
+function lerpPose(from: Pose, to: Pose, fraction: number): Pose {
   const lerpField = (
     field: keyof typeof NEUTRAL_TORSO | 'neckPitch' | 'headPitch',
   ) => lerpNumber(from[field], to[field], fraction);

@@ -25,11 +25,11 @@ export function addVector(origin: Vector, offset: Vector, scale = 1): Vector {
   ];
 }
 
-export function subtractVector(left: Vector, right: Vector): Vector {
+function subtractVector(left: Vector, right: Vector): Vector {
   return addVector(left, right, -1);
 }
 
-export function scaleVector(vector: Vector, scale: number): Vector {
+function scaleVector(vector: Vector, scale: number): Vector {
   return addVector([0, 0, 0], vector, scale);
 }
 

@@ -4,11 +4,11 @@ import type {BreakLengthSec} from '../../domain/breathing/options';
 import {createTimeline, LEAD_IN_MS} from '../../domain/breathing/timeline';
 import {getLocalDate, type LocalDate} from '../../domain/localDate';
 import {TECHNIQUE_SESSION_IDS} from '../../domain/techniqueIds';
-import {useAppDispatch, useAppSelector, useAppStore} from '../../redux/hooks';
+import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectAccountPhase} from '../../redux/selectors/account';
-import {selectSession} from '../../redux/selectors/catalogue';
 import {recordCompletion} from '../../redux/thunks/completions';
 import {runInBackground} from '../../services/logging';
+import {useRetainedSession} from '../Catalogue/useRetainedSession';
 import {useHardwareBack} from '../General/useHardwareBack';
 import {useKeepAwake} from '../General/useKeepAwake';
 import {useSilencedAlerts} from '../General/useSilencedAlerts';
@@ -18,11 +18,7 @@ import {useBreathingRunner} from './useBreathingRunner';
 export function useBreathingBreak(sessionId: string | undefined) {
   const {haptics} = useServices();
   const dispatch = useAppDispatch();
-  const store = useAppStore();
-  // Read once, so that a session unpublished during the break still completes.
-  const [session] = useState(() =>
-    sessionId ? selectSession(store.getState(), sessionId) : undefined,
-  );
+  const session = useRetainedSession(sessionId);
   const {options, saveOptions} = useBreathingOptions(session);
   const {runner, run} = useBreathingRunner();
   const [completionDate, setCompletionDate] = useState<LocalDate | null>(null);

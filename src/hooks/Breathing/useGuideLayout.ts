@@ -1,5 +1,5 @@
 import {useWindowDimensions} from 'react-native';
-import {useContainerSize} from './useContainerSize';
+import {useContainerSize} from '../General/useContainerSize';
 
 const MIN_RING_SIZE = 210;
 const MAX_RING_SIZE = 520;

@@ -12,7 +12,7 @@ export const selectSessions = (state: RootState) =>
 export const selectHasCatalogue = (state: RootState) =>
   state.catalogue.sessions !== null;
 
-export const selectSessionsById = createSelector(
+const selectSessionsById = createSelector(
   [selectSessions],
   sessions => new Map(sessions.map(session => [session.id, session])),
 );

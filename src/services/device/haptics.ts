@@ -1,6 +1,6 @@
-export type HapticCue = 'inhale' | 'hold' | 'exhale' | 'finish';
+import type {BreathCue} from '../../domain/breathing/run';
 
 export interface Haptics {
   /** Each cue has a pattern that is recognisable with closed eyes. */
-  play(cue: HapticCue): void;
+  play(cue: BreathCue): void;
 }

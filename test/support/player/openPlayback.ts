@@ -18,7 +18,7 @@ export function advanceWallClock(seconds) {
 }
 
 /** Attaches a fake player for the controller's current URI, as mounting `Video` does. */
-export function mountFakePlayer(controller, platform, durationSec?) {
+function mountFakePlayer(controller, platform, durationSec?) {
   const {plan, loadId, session} = controller.getState();
   const platformProperty = jest.replaceProperty(Platform, 'OS', platform);
   const handlers = createMediaEventHandlers(controller, loadId);

@@ -12,6 +12,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: LucideIcon;
   isIconFilled?: boolean;
   isBusy?: boolean;
+  /** For a button that shares a row, where a wrapped label would push content out of view. */
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -20,6 +22,7 @@ export function Button({
   icon,
   isIconFilled,
   isBusy,
+  maxFontScale,
   disabled,
   style,
   ...touchableProps
@@ -40,7 +43,11 @@ export function Button({
           isFilled={isIconFilled}
         />
       )}
-      <AppText variant="bodyStrong" color={color} isCentered>
+      <AppText
+        variant="bodyStrong"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale}>
         {label}
       </AppText>
     </Touchable>

@@ -1,8 +1,7 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {spacing, type GradientName} from '../../../theme/tokens';
+import {useSafeAreaPadding} from '../../../hooks/General/useSafeAreaPadding';
+import type {GradientName} from '../../../theme/tokens';
 import {Gradient} from '../Gradient';
 import {styles} from './styles';
 
@@ -13,15 +12,7 @@ interface ScreenProps {
 
 /** The background, and a centred column inside the safe area. */
 export function Screen({children, gradient}: ScreenProps) {
-  const insets = useSafeAreaInsets();
-  // The tab bar already covers the bottom inset.
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const safeAreaPadding = {
-    paddingTop: Math.max(insets.top, spacing.md),
-    paddingBottom: isAboveTabBar ? 0 : Math.max(insets.bottom, spacing.sm),
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const safeAreaPadding = useSafeAreaPadding();
   return (
     <View style={styles.fill}>
       <Gradient name={gradient} />

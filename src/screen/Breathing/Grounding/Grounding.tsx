@@ -10,7 +10,7 @@ import {GlowRing} from '../../../components/UI/GlowRing';
 import {Icon} from '../../../components/UI/Icon';
 import {SegmentedProgress} from '../../../components/UI/SegmentedProgress';
 import {TextButton} from '../../../components/UI/TextButton';
-import {useContainerSize} from '../../../hooks/Breathing/useContainerSize';
+import {useContainerSize} from '../../../hooks/General/useContainerSize';
 import {useAnnouncement} from '../../../hooks/General/useAnnouncement';
 import {useHardwareBack} from '../../../hooks/General/useHardwareBack';
 import {useIsLargeText} from '../../../hooks/General/useIsLargeText';

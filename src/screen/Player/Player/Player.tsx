@@ -6,7 +6,7 @@ import {EmptyState} from '../../../components/UI/EmptyState';
 import type {RootStackParamList} from '../../../constants/routes';
 import type {ListedSession} from '../../../domain/session';
 import {PlaybackContext} from '../../../hooks/Player/usePlayback';
-import {useRetainedSession} from '../../../hooks/Player/useRetainedSession';
+import {useRetainedSession} from '../../../hooks/Catalogue/useRetainedSession';
 import {useSessionController} from '../../../hooks/Player/useSessionController';
 import {PlayerContent} from './PlayerContent';
 

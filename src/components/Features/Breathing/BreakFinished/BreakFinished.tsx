@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import type {LocalDate} from '../../../../domain/localDate';
-import {useContainerSize} from '../../../../hooks/Breathing/useContainerSize';
+import {useContainerSize} from '../../../../hooks/General/useContainerSize';
 import {ScreenBody} from '../../../layout/ScreenBody';
 import {Button} from '../../../UI/Button';
 import {CompletionPanel} from '../../Completion/CompletionPanel';

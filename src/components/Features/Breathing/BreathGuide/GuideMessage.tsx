@@ -1,6 +1,6 @@
 import {useWindowDimensions, View} from 'react-native';
 import type {LocalDate} from '../../../../domain/localDate';
-import {useContainerSize} from '../../../../hooks/Breathing/useContainerSize';
+import {useContainerSize} from '../../../../hooks/General/useContainerSize';
 import {ScreenBody} from '../../../layout/ScreenBody';
 import {AppText} from '../../../UI/AppText';
 import {CompletionNotice} from '../../Completion/CompletionNotice';

@@ -50,7 +50,7 @@ export function AccessibleSlider({
           thumbTintColor={colors.selected}
           minimumTrackTintColor={track ? colors.transparent : colors.selected}
           maximumTrackTintColor={track ? colors.transparent : colors.divider}
-          style={styles.slider}
+          style={[styles.slider, track !== undefined && styles.overTrack]}
         />
       </View>
     </View>

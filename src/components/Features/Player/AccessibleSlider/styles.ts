@@ -6,6 +6,7 @@ export const THUMB_SIZE = 20;
 const TRACK_INSET = Platform.OS === 'android' ? 16 : THUMB_SIZE / 2;
 
 export const styles = StyleSheet.create({
-  slider: {height: 44, marginHorizontal: -TRACK_INSET},
+  slider: {height: 44},
+  overTrack: {marginHorizontal: -TRACK_INSET},
   track: {position: 'absolute', inset: 0, justifyContent: 'center'},
 });

@@ -31,9 +31,9 @@ export function LeadIn() {
         </AppText>
       </GlowRing>
       <View style={[styles.text, isLargeText && styles.buttonFirst]}>
-        <AppText aria-live="polite" variant="heading">
-          {TITLE}
-        </AppText>
+        <View aria-live="polite" collapsable={false}>
+          <AppText variant="heading">{TITLE}</AppText>
+        </View>
         <Button
           label="Start now"
           variant="outline"

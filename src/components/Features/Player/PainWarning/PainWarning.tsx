@@ -35,8 +35,12 @@ export function PainWarning({chapter, isLarge}: PainWarningProps) {
   useAnnouncement(`${chapter.title}. ${warning}. You can skip it.`);
 
   return (
-    <Card style={[styles.card, !isStacked && styles.row]}>
-      <View role="status" aria-live="polite" style={!isStacked && styles.text}>
+    <Card style={[styles.card, isStacked ? styles.buttonFirst : styles.row]}>
+      <View
+        role="status"
+        aria-live="polite"
+        collapsable={false}
+        style={!isStacked && styles.text}>
         <AppText
           variant={isLarge ? 'heading' : 'secondary'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

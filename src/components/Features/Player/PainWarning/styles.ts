@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   row: {flexDirection: 'row', alignItems: 'center'},
+  buttonFirst: {flexDirection: 'column-reverse'},
   text: {flex: 1},
   skipButton: {
     minHeight: sizes.seekButton,

@@ -21,7 +21,7 @@ export function PlaybackFailureNotice() {
           <Notice
             icon={WifiOff}
             title="Download needed"
-            description="This one isn't on your phone yet. It will be ready when you're back online."
+            description="This one isn't on your phone yet. You can play it when you're back online."
           />
           <DownloadDetails session={session} />
         </>

@@ -59,6 +59,7 @@ export function PlayerTools({onOpenSheet, onDim}: PlayerToolsProps) {
           label="Finish gently"
           accessibilityHint="Goes to the closing rest. Your practice still counts."
           variant="outline"
+          maxFontScale={1.3}
           onPress={() => sendEvent({type: 'finishGently'})}
           style={styles.finishButton}
         />
