@@ -1,6 +1,7 @@
 import {onDocumentUpdated} from 'firebase-functions/v2/firestore';
 import {onCall, onRequest} from 'firebase-functions/v2/https';
 import {onSchedule} from 'firebase-functions/v2/scheduler';
+import {DELETION_TIMEOUT_SECONDS} from '../src/domain/accountDeletion';
 import {createAdmin} from './admin/createAdmin';
 import type {WebPages} from './admin/webSettings';
 import {handleClassUpdate} from './announcements/cancellations';
@@ -11,7 +12,6 @@ import type {ServerDependencies} from './dependencies';
 
 /** Shorter than `CLAIM_LEASE_MS`, so that a claim expires only after its invocation has ended. */
 const ANNOUNCEMENT_TIMEOUT_SECONDS = 240;
-const DELETION_TIMEOUT_SECONDS = 300;
 /** Enough for one piece of an upload on a slow connection. */
 const ADMIN_TIMEOUT_SECONDS = 300;
 

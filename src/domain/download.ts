@@ -42,3 +42,11 @@ export function getDownloadFileNames({sessionId, mediaVersion}: Download) {
     poster: `${prefix}poster.jpg`,
   };
 }
+
+/** A failed transfer keeps only its verified bytes, for the retry to resume from. */
+export function ownsFile(download: Download, fileName: string): boolean {
+  const {prefix, partial} = getDownloadFileNames(download);
+  return download.state === 'failed'
+    ? download.failure === 'transfer' && fileName === partial
+    : fileName.startsWith(prefix);
+}

@@ -1,12 +1,12 @@
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export function sleep(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise(resolve => {
-    const timer = setTimeout(finish, signal.aborted ? 0 : delayMs);
-    signal.addEventListener('abort', finish);
+    const timer = setTimeout(endSleep, signal.aborted ? 0 : delayMs);
+    signal.addEventListener('abort', endSleep);
 
-    function finish() {
+    function endSleep() {
       clearTimeout(timer);
-      signal.removeEventListener('abort', finish);
+      signal.removeEventListener('abort', endSleep);
       resolve();
     }
   });

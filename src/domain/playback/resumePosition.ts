@@ -43,20 +43,27 @@ export function createResumePosition(
   };
 }
 
+/** A play-through counts once, so continuing such a one could not count for today. */
+export function wasCreditedEarlier(
+  completedAtMs: number | null,
+  nowMs: number,
+): boolean {
+  return (
+    completedAtMs !== null &&
+    getLocalDate(completedAtMs) !== getLocalDate(nowMs)
+  );
+}
+
 export function isResumable(
   {mediaVersion, lastPlayedAtMs, completedAtMs}: ResumePosition,
   session: ListedSession,
   nowMs: number,
 ): boolean {
   const lifetimeMs = session.category === 'nidra' ? HOUR_MS : 24 * HOUR_MS;
-  // A play-through counts once, so resuming yesterday's could not count for today.
-  const wasCreditedEarlier =
-    completedAtMs !== null &&
-    getLocalDate(completedAtMs) !== getLocalDate(nowMs);
   return (
     mediaVersion === session.mediaVersion &&
     nowMs - lastPlayedAtMs < lifetimeMs &&
-    !wasCreditedEarlier
+    !wasCreditedEarlier(completedAtMs, nowMs)
   );
 }
 

@@ -2,7 +2,11 @@
 import {getLocalDate} from '../localDate';
 import type {PlaybackOptions} from './options';
 import {createPlan, findClosingRest, skipExcluded} from './plan';
-import {getRewoundPosition, type ResumePosition} from './resumePosition';
+import {
+  getRewoundPosition,
+  wasCreditedEarlier,
+  type ResumePosition,
+} from './resumePosition';
 import {canResume, hasFadedOut} from './selectors';
 import {
   getSleepTimerSec,
@@ -14,6 +18,7 @@ import {
 } from './state';
 
 const LEAD_IN_SEC = 10;
+const MAX_PAUSE_ACROSS_DAYS_MS = 60 * 60_000;
 
 export function endPlayback(
   state: PlaybackState,
@@ -66,15 +71,31 @@ export function resetPlayThrough(state: PlaybackState): PlaybackState {
   return ensurePosition({...state, ...NEW_PLAY_THROUGH}, 0);
 }
 
+/** True for a Player left open overnight, and false for a short pause across midnight. */
+function isPlayThroughExpired({
+  completedAtMs,
+  lastPlayedAtMs,
+  nowMs,
+}: PlaybackState): boolean {
+  return (
+    nowMs - lastPlayedAtMs > MAX_PAUSE_ACROSS_DAYS_MS &&
+    wasCreditedEarlier(completedAtMs, nowMs)
+  );
+}
+
+function preparePlayThrough(state: PlaybackState): PlaybackState {
+  if (state.phase === 'ready' && !canResume(state)) {
+    return resetPlayThrough(state);
+  }
+  return isPlayThroughExpired(state) ? {...state, ...NEW_PLAY_THROUGH} : state;
+}
+
 export function startPlayback(previous: PlaybackState): PlaybackState {
   if (previous.failure !== null) {
     return previous;
   }
   const isFirstStart = previous.phase === 'ready';
-  const state =
-    isFirstStart && !canResume(previous)
-      ? resetPlayThrough(previous)
-      : previous;
+  const state = preparePlayThrough(previous);
   const hasLeadIn = isFirstStart && state.session.category === 'full';
   return {
     ...state,

@@ -11,9 +11,9 @@ import {runInBackground} from '../../services/logging';
 import {useRetainedSession} from '../Catalogue/useRetainedSession';
 import {useHardwareBack} from '../General/useHardwareBack';
 import {useKeepAwake} from '../General/useKeepAwake';
-import {useSilencedAlerts} from '../General/useSilencedAlerts';
 import {useBreathingOptions} from './useBreathingOptions';
 import {useBreathingRunner} from './useBreathingRunner';
+import {useSilencedAlerts} from './useSilencedAlerts';
 
 export function useBreathingBreak(sessionId: string | undefined) {
   const {haptics} = useServices();
@@ -24,7 +24,7 @@ export function useBreathingBreak(sessionId: string | undefined) {
   const [completionDate, setCompletionDate] = useState<LocalDate | null>(null);
   const hasCalendar = useAppSelector(selectAccountPhase) === 'ready';
 
-  useSilencedAlerts();
+  useSilencedAlerts(run?.status === 'running');
   useKeepAwake(run?.status === 'running');
   useHardwareBack(run && run.status !== 'finished' ? runner.reset : null);
   useEffect(

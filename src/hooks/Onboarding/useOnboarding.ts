@@ -6,9 +6,7 @@ import {
   isAnswered,
 } from '../../domain/answers';
 import {useAppDispatch} from '../../redux/hooks';
-import {requestNotificationPermission} from '../../redux/thunks/notifications';
 import {completeOnboarding} from '../../redux/thunks/profile';
-import {runInBackground} from '../../services/logging';
 import {useAsyncAction} from '../General/useAsyncAction';
 import {useHardwareBack} from '../General/useHardwareBack';
 
@@ -20,17 +18,11 @@ export function useOnboarding() {
   const field = ANSWER_FIELDS[stepIndex] ?? ANSWER_FIELDS[0];
   const isLastStep = stepIndex === ANSWER_FIELDS.length - 1;
 
-  const saveAction = useAsyncAction('Completing onboarding', async () => {
-    await dispatch(
+  const saveAction = useAsyncAction('Completing onboarding', () =>
+    dispatch(
       completeOnboarding(answersSchema.parse(draft), areNotificationsOn),
-    );
-    if (areNotificationsOn) {
-      runInBackground(
-        'Requesting the notification permission',
-        dispatch(requestNotificationPermission()),
-      );
-    }
-  });
+    ),
+  );
 
   const goToPreviousStep =
     stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : null;

@@ -1,6 +1,6 @@
 import {
-  getDownloadFileNames,
   isDownloadPending,
+  ownsFile,
   type Download,
 } from '../../domain/download';
 import type {ListedSession} from '../../domain/session';
@@ -8,7 +8,7 @@ import type {Services} from '../../services/createServices';
 import {downloadSession} from '../../services/downloads/downloadSession';
 import {runInBackground} from '../../services/logging';
 import {createSerialTask} from '../../services/serialTask';
-import {requireUid, selectUid} from '../selectors/account';
+import {selectUid} from '../selectors/account';
 import {selectSession, selectSessions} from '../selectors/catalogue';
 import {
   selectDownload,
@@ -18,13 +18,14 @@ import {
 import {downloadUpdated} from '../slice/downloadsSlice';
 import {downloadProgressed} from '../slice/runtimeSlice';
 import type {AppStore} from '../store';
-import {findLocalMediaUri} from '../thunks/localMedia';
+import {findLocalMediaUri, loadCaptions} from '../thunks/localMedia';
+import {fetchMediaUrl} from '../thunks/mediaUri';
 import {observeStore} from './observeStore';
 
 /** Runs pending downloads one at a time, and removes files that no download owns. */
 export function startDownloadWorker(
   store: AppStore,
-  {api, files}: Services,
+  {files}: Services,
 ): () => void {
   const {dispatch, getState} = store;
   let running: {download: Download; controller: AbortController} | null = null;
@@ -44,11 +45,9 @@ export function startDownloadWorker(
 
   async function removeOrphanedFiles() {
     const fileNames = await files.listFiles();
-    const ownedPrefixes = listDownloads()
-      .filter(download => download.state !== 'failed')
-      .map(download => getDownloadFileNames(download).prefix);
+    const downloads = listDownloads();
     const orphans = fileNames.filter(
-      fileName => !ownedPrefixes.some(prefix => fileName.startsWith(prefix)),
+      fileName => !downloads.some(download => ownsFile(download, fileName)),
     );
     await Promise.all(orphans.map(fileName => files.removeFile(fileName)));
   }
@@ -60,12 +59,12 @@ export function startDownloadWorker(
     dispatch(downloadUpdated(download));
     running = {download, controller};
     const result = await downloadSession({
-      api,
       files,
-      uid: requireUid(getState()),
       session,
       download,
       signal: controller.signal,
+      fetchUrl: () => dispatch(fetchMediaUrl(session)),
+      fetchCaptions: () => dispatch(loadCaptions(session)),
       onProgress: fraction => dispatch(downloadProgressed(fraction)),
     });
     running = null;

@@ -1,10 +1,12 @@
 import {AppState} from 'react-native';
+import {hasFadedOut, isRunning} from '../../domain/playback/selectors';
 import type {PlaybackState} from '../../domain/playback/state';
 import {logFailure, runInBackground} from '../../services/logging';
 import type {PlaybackController} from '../../services/playback/playbackController';
 import {requireUid} from '../selectors/account';
 import {selectPlaybackOptions} from '../selectors/player';
 import {selectIsOnline} from '../selectors/runtime';
+import {practisingChanged} from '../slice/runtimeSlice';
 import type {AppStore} from '../store';
 import {recordCompletion} from '../thunks/completions';
 import {resolveMediaUri} from '../thunks/mediaUri';
@@ -15,6 +17,11 @@ import {
 import {observeStore} from './observeStore';
 
 const SAVE_INTERVAL_SEC = 2;
+
+/** Someone who has been faded out may be asleep. */
+function isPractising(state: PlaybackState): boolean {
+  return isRunning(state) || hasFadedOut(state);
+}
 
 function needsSaving(state: PlaybackState, saved: PlaybackState): boolean {
   return (
@@ -94,6 +101,9 @@ export function startPlaybackSync(
         storeCompletion(state, state.completedAtMs),
       );
     }
+    if (isPractising(state) !== isPractising(previous)) {
+      dispatch(practisingChanged(isPractising(state)));
+    }
     if (needsSaving(state, savedState)) {
       savedState = state;
       runInBackground(
@@ -129,6 +139,7 @@ export function startPlaybackSync(
 
   return () => {
     sendEvent({type: 'pause'});
+    dispatch(practisingChanged(false));
     stopFunctions.forEach(stop => stop());
   };
 }

@@ -5,7 +5,10 @@ import {selectAccountPhase, selectUid} from '../selectors/account';
 import {selectIsOnline} from '../selectors/runtime';
 import {networkChanged, RESOURCES} from '../slice/runtimeSlice';
 import type {AppStore} from '../store';
-import {handleRejectedCredentials} from '../thunks/account';
+import {
+  expireDeletionRequest,
+  handleRejectedCredentials,
+} from '../thunks/account';
 import {loadQueuedCompletions} from '../thunks/completions';
 import {readNotificationPermission} from '../thunks/notifications';
 import {syncTimeZone} from '../thunks/profile';
@@ -33,6 +36,10 @@ export function startServerSync(
   function syncResources() {
     if (selectIsOnline(getState())) {
       completionQueue.flush();
+      runInBackground(
+        'Checking a deletion request',
+        dispatch(expireDeletionRequest()),
+      );
       RESOURCES.forEach(resource => dispatch(refreshResource(resource)));
     }
   }

@@ -2,6 +2,7 @@ import type {Services} from '../../services/createServices';
 import type {AppStore} from '../store';
 import {startAlarmSync} from './alarmSync';
 import {startDownloadWorker} from './downloadWorker';
+import {startPermissionPrompt} from './permissionPrompt';
 import {startPushListener} from './pushListener';
 import {startReminderSync} from './reminderSync';
 import {startServerSync} from './serverSync';
@@ -15,6 +16,7 @@ export function startEffects(store: AppStore, services: Services): () => void {
     ...startServerSync(store, services),
     startReminderSync(store, services),
     startAlarmSync(store, services),
+    startPermissionPrompt(store),
     startPushListener(store, services),
     startDownloadWorker(store, services),
   ];

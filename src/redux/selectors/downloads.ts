@@ -10,6 +10,9 @@ export const selectDownload = (state: RootState, sessionId: string) =>
 export const selectIsDownloaded = (state: RootState, sessionId: string) =>
   selectDownload(state, sessionId)?.state === 'done';
 
+export const selectHasDownloads = (state: RootState) =>
+  Object.keys(selectDownloads(state)).length > 0;
+
 export function selectDownloadedBytes(state: RootState): number {
   return Object.values(selectDownloads(state)).reduce(
     (total, download) => total + download.bytes,

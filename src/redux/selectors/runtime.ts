@@ -3,7 +3,7 @@ import type {RootState} from '../store';
 export const selectIsOnline = (state: RootState) => state.runtime.isOnline;
 
 export const selectIsPractising = (state: RootState) =>
-  state.runtime.activePracticeCount > 0;
+  state.runtime.isPractising;
 
 export const selectNotificationPermission = (state: RootState) =>
   state.runtime.notificationPermission;

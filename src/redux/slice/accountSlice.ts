@@ -10,8 +10,8 @@ export const accountStateSchema = z.object({
   /** Null before onboarding, and while `isProfileKnown` is false. */
   profile: profileSchema.nullable(),
   isProfileKnown: z.boolean(),
-  /** True from a deletion request until its outcome is known. */
-  isDeletionPending: z.boolean(),
+  /** Set from a deletion request until its outcome is known. */
+  deletionRequestedAtMs: z.number().nullable(),
 });
 
 const initialState: z.infer<typeof accountStateSchema> = {
@@ -19,7 +19,7 @@ const initialState: z.infer<typeof accountStateSchema> = {
   isSignedIn: false,
   profile: null,
   isProfileKnown: false,
-  isDeletionPending: false,
+  deletionRequestedAtMs: null,
 };
 
 export const accountSlice = createSlice({
@@ -33,23 +33,31 @@ export const accountSlice = createSlice({
       state.user = payload.user;
       state.isSignedIn = true;
       state.isProfileKnown = payload.isNewAccount || state.profile !== null;
-      state.isDeletionPending = false;
+      state.deletionRequestedAtMs = null;
     },
     credentialsRejected(state) {
       state.isSignedIn = false;
     },
     profileLoaded(state, {payload}: PayloadAction<Profile | null>) {
       // A partly deleted account has no profile. The stored one keeps "Delete my account" reachable.
-      if (payload !== null || !state.isDeletionPending) {
+      if (payload !== null || state.deletionRequestedAtMs === null) {
         state.profile = payload;
       }
       state.isProfileKnown = true;
     },
-    deletionRequested(state) {
-      state.isDeletionPending = true;
+    deletionRequested(state, {payload: nowMs}: PayloadAction<number>) {
+      state.deletionRequestedAtMs = nowMs;
+    },
+    deletionExpired(state) {
+      state.deletionRequestedAtMs = null;
     },
   },
 });
 
-export const {signedIn, credentialsRejected, profileLoaded, deletionRequested} =
-  accountSlice.actions;
+export const {
+  signedIn,
+  credentialsRejected,
+  profileLoaded,
+  deletionRequested,
+  deletionExpired,
+} = accountSlice.actions;

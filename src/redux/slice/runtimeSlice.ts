@@ -16,8 +16,8 @@ export type RequestStatus = 'loading' | 'succeeded' | 'failed';
 interface RuntimeState extends NetworkState {
   /** Null until it has been read. */
   notificationPermission: NotificationPermission | null;
-  /** The number of mounted screens that have silenced the app's alerts. */
-  activePracticeCount: number;
+  /** While true, class reminders make no sound. */
+  isPractising: boolean;
   /** Progress of the one running download, from 0 to 100. */
   downloadPercent: number;
   requestStatuses: Partial<Record<Resource, RequestStatus>>;
@@ -28,7 +28,7 @@ const initialState: RuntimeState = {
   // Assumed until NetInfo reports, so that no download starts on mobile data.
   isMetered: true,
   notificationPermission: null,
-  activePracticeCount: 0,
+  isPractising: false,
   downloadPercent: 0,
   requestStatuses: {},
 };
@@ -48,11 +48,8 @@ export const runtimeSlice = createSlice({
     ) {
       state.notificationPermission = payload;
     },
-    practiceStarted(state) {
-      state.activePracticeCount += 1;
-    },
-    practiceEnded(state) {
-      state.activePracticeCount -= 1;
+    practisingChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isPractising = payload;
     },
     downloadProgressed(state, {payload: fraction}: PayloadAction<number>) {
       state.downloadPercent = Math.floor(fraction * 100);
@@ -69,8 +66,7 @@ export const runtimeSlice = createSlice({
 export const {
   networkChanged,
   notificationPermissionRead,
-  practiceStarted,
-  practiceEnded,
+  practisingChanged,
   downloadProgressed,
   requestStatusChanged,
 } = runtimeSlice.actions;

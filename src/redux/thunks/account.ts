@@ -1,3 +1,4 @@
+import {DELETION_TIMEOUT_SECONDS} from '../../domain/accountDeletion';
 import type {SignInValues, SignUpValues} from '../../domain/credentials';
 import {callDeleteAccount, fetchProfile} from '../../services/api/profileApi';
 import {
@@ -10,6 +11,7 @@ import {userDataCleared} from '../persistence';
 import {requireUid, selectUid} from '../selectors/account';
 import {
   credentialsRejected,
+  deletionExpired,
   deletionRequested,
   signedIn,
 } from '../slice/accountSlice';
@@ -62,7 +64,7 @@ export function signOut(): AppThunk {
 
 function clearDeletedAccount(uid: string): AppThunk {
   return async (dispatch, _getState, {auth, completionQueue}) => {
-    // First, because `isDeletionPending` is what resumes this after a kill.
+    // First, because `deletionRequestedAtMs` is what resumes this after a kill.
     await completionQueue.clear(uid);
     await dispatch(clearUserData());
     await auth.signOut();
@@ -75,11 +77,30 @@ export function handleRejectedCredentials(uid: string): AppThunk {
     if (selectUid(getState()) !== uid) {
       return;
     }
-    if (getState().account.isDeletionPending) {
+    if (getState().account.deletionRequestedAtMs !== null) {
       await dispatch(clearDeletedAccount(uid));
     } else {
       dispatch(credentialsRejected());
       await auth.signOut();
+    }
+  };
+}
+
+/** A profile that outlives the function's timeout shows that a requested deletion never happened. */
+export function expireDeletionRequest(): AppThunk {
+  return async (dispatch, getState, {api}) => {
+    const uid = selectUid(getState());
+    const requestedAtMs = getState().account.deletionRequestedAtMs;
+    if (
+      uid === null ||
+      requestedAtMs === null ||
+      Date.now() - requestedAtMs <= DELETION_TIMEOUT_SECONDS * 1000
+    ) {
+      return;
+    }
+    const profile = await fetchProfile(api, uid);
+    if (profile && getState().account.deletionRequestedAtMs === requestedAtMs) {
+      dispatch(deletionExpired());
     }
   };
 }
@@ -89,7 +110,7 @@ export function deleteAccount(): AppThunk {
     const uid = requireUid(getState());
     // Proves the credentials first, so that a later rejection can only mean "deleted".
     await fetchProfile(api, uid);
-    dispatch(deletionRequested());
+    dispatch(deletionRequested(Date.now()));
     await flushStoredState();
     try {
       await callDeleteAccount(api, uid);

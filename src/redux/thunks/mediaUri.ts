@@ -7,6 +7,7 @@ import {selectIsDownloaded} from '../selectors/downloads';
 import {selectIsOnline} from '../selectors/runtime';
 import type {AppThunk} from '../store';
 import {findLocalMediaUri} from './localMedia';
+import {refreshResource} from './refresh';
 
 /** Bounds the requests that scrolling a long list causes. */
 const MAX_PREFETCH_COUNT = 24;
@@ -15,9 +16,29 @@ function getCacheKey(uid: string, {id, mediaVersion}: ListedSession): string {
   return `${uid}:${id}:${mediaVersion}`;
 }
 
+/** If the media has been replaced since `session` was listed, refreshes the catalogue and rejects. */
+export function fetchMediaUrl(
+  session: ListedSession,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, {api}) => {
+    const {url, mediaVersion} = await fetchMediaAddress(
+      api,
+      requireUid(getState()),
+      session.id,
+    );
+    if (mediaVersion !== session.mediaVersion) {
+      await dispatch(refreshResource('catalogue'));
+      throw new Error(
+        `mediaVersion is ${mediaVersion}; expected ${session.mediaVersion}`,
+      );
+    }
+    return url;
+  };
+}
+
 /** Saves the Player a round trip, and the function's cold start. No media is transferred. */
 export function prefetchMediaUrl(session: ListedSession): AppThunk {
-  return async (_dispatch, getState, {api}) => {
+  return async (dispatch, getState, {api}) => {
     const state = getState();
     const uid = selectUid(state);
     const isStreamed =
@@ -35,7 +56,7 @@ export function prefetchMediaUrl(session: ListedSession): AppThunk {
     const requestedAtMs = Date.now();
     cache.set(key, {url: null, requestedAtMs});
     try {
-      const {url} = await fetchMediaAddress(api, uid, session.id);
+      const url = await dispatch(fetchMediaUrl(session));
       cache.set(key, {url, requestedAtMs});
     } catch (error) {
       cache.delete(key);
@@ -63,6 +84,6 @@ export function resolveMediaUri(
     if (prefetched?.url && failedUri === null) {
       return prefetched.url;
     }
-    return (await fetchMediaAddress(api, uid, session.id)).url;
+    return dispatch(fetchMediaUrl(session));
   };
 }

@@ -68,10 +68,13 @@ export function refreshResource(resource: Resource): AppThunk {
         return;
       }
       if (
-        action &&
-        selectEditableState?.(getState()) ===
-          selectEditableState?.(initialState)
+        selectEditableState?.(getState()) !==
+        selectEditableState?.(initialState)
       ) {
+        await dispatch(refreshResource(resource));
+        return;
+      }
+      if (action) {
         dispatch(action);
       }
       dispatch(requestStatusChanged({resource, status: 'succeeded'}));

@@ -42,7 +42,7 @@ export function createApiClient(
   const http = axios.create({baseURL: functionsUrl, validateStatus: null});
   const rejectionListeners = new Set<(uid: string) => void>();
 
-  async function send(
+  async function sendRequest(
     request: ApiRequest,
     signal: AbortSignal,
     forceRefresh: boolean,
@@ -61,9 +61,9 @@ export function createApiClient(
     request: ApiRequest,
     signal: AbortSignal,
   ) {
-    let response = await send(request, signal, false);
+    let response = await sendRequest(request, signal, false);
     if (response.status === 401) {
-      response = await send(request, signal, true);
+      response = await sendRequest(request, signal, true);
     }
     if (response.status === 401 && !request.isRepeated401Transient) {
       throw new CredentialsRejectedError(

@@ -1,7 +1,5 @@
 import {getDownloadFileNames, type Download} from '../../domain/download';
-import type {ListedSession} from '../../domain/session';
-import type {ApiClient} from '../api/apiClient';
-import {fetchCaptions, fetchMediaAddress} from '../api/catalogueApi';
+import type {Caption, ListedSession} from '../../domain/session';
 import type {FileStore} from '../device/fileStore';
 import {logFailure} from '../logging';
 import {getBackoffMs, sleep} from '../timing';
@@ -11,12 +9,12 @@ import {transferWithTimeout} from './transferWithTimeout';
 const MAX_RETRY_COUNT = 3;
 
 export interface DownloadJob {
-  api: ApiClient;
   files: FileStore;
-  uid: string;
   session: ListedSession;
   download: Download;
   signal: AbortSignal;
+  fetchUrl(): Promise<string>;
+  fetchCaptions(): Promise<Caption[]>;
   onProgress(fraction: number): void;
 }
 
@@ -50,20 +48,15 @@ async function downloadPoster({
 }
 
 async function attemptDownload(job: DownloadJob): Promise<Download> {
-  const {api, files, uid, session, download, signal, onProgress} = job;
-  const [address, captions] = await Promise.all([
-    fetchMediaAddress(api, uid, session.id),
-    session.hasCaptions ? fetchCaptions(api, uid, session.id) : [],
+  const {files, session, download, signal, onProgress} = job;
+  const [url, captions] = await Promise.all([
+    job.fetchUrl(),
+    job.fetchCaptions(),
   ]);
-  if (address.mediaVersion !== download.mediaVersion) {
-    throw new Error(
-      `mediaVersion is ${address.mediaVersion}; expected ${download.mediaVersion}`,
-    );
-  }
   const hasPoster = await downloadPoster(job);
   const media = await downloadMedia(files, {
     download,
-    url: address.url,
+    url,
     expectedBytes: session.mediaBytes,
     signal,
     onProgress,

@@ -14,6 +14,14 @@ export function createMediaEventHandlers(
   function sendEvent(event: PlaybackEvent) {
     const state = controller.getState();
     if (state.loadId === loadId && state.mediaUri !== null) {
+      // Android's lock screen starts the player without audio focus, and resume() requests it only when paused.
+      if (
+        isAndroid &&
+        event.type === 'mediaStarted' &&
+        !shouldMediaPlay(state)
+      ) {
+        controller.silenceMedia();
+      }
       controller.sendEvent(event);
     }
     // In Android's background, a finished player keeps its lock-screen controls until React unmounts it.

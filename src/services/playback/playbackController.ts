@@ -15,7 +15,7 @@ import {
   type PlayerOutput,
 } from './playerOutput';
 
-const TICK_INTERVAL_MS = 1000;
+export const TICK_INTERVAL_MS = 1000;
 
 export type PlaybackListener = (
   state: PlaybackState,

@@ -80,11 +80,9 @@ test('the ambient sound has its own volume, and pauses with the voice @player @a
   await expect(ambient).toHaveJSProperty('paused', false);
   await expectNoSeriousViolations(page);
 
-  const defaultVolume = await readVolume();
+  expect(await readVolume()).toBeCloseTo(0.4);
   await pressSlider(page, 'Background volume', 0.8);
-  await expect
-    .poll(async () => (await readVolume()) / defaultVolume)
-    .toBeCloseTo(2);
+  await expect.poll(readVolume).toBeCloseTo(0.8);
   await expect(getMedia(page)).toHaveJSProperty('volume', 1);
 
   await getButton(page, 'Dismiss').click();

@@ -149,3 +149,15 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(playback.media).toMatchObject({isPlaying: false, positionSec: 10});
   });
 });
+
+test('a lock-screen start on Android goes through pause and resume, which requests audio focus', async () => {
+  const playback = await playNidra('android', 10);
+  await playback.emit('onAudioFocusChanged', {hasAudioFocus: false});
+  await playback.advance(60);
+  const pause = jest.spyOn(playback.media, 'pause');
+  playback.media.setPlayingExternally(true);
+  await playback.advance(5);
+
+  expect(pause).toHaveBeenCalledTimes(1);
+  expect(playback.media).toMatchObject({isPlaying: true, positionSec: 15});
+});

@@ -41,9 +41,10 @@ test('a prefetched URL is not used after 6 hours', async () => {
 });
 
 test('a prefetched URL is not used for new media', async () => {
-  const {dispatch} = await startWithPrefetchedUrls();
-  const session = {...MEDITATION, mediaVersion: 2};
-  expect(await dispatch(resolveMediaUri(session, null))).toMatch(
+  const serverSessions = [MEDITATION];
+  const {dispatch} = await startWithPrefetchedUrls(serverSessions);
+  serverSessions[0] = {...MEDITATION, mediaVersion: 2};
+  expect(await dispatch(resolveMediaUri(serverSessions[0], null))).toMatch(
     /signature=2$/,
   );
 });

@@ -185,3 +185,38 @@ test('new media does not interrupt playback, and is adopted after a failure', as
   await advanceApp(500);
   expect(screen.getByRole('button', {name: 'Play · 15 min'})).toBeOnTheScreen();
 });
+
+test('with timers frozen, the ambient sound stops itself after the voice stalls', async () => {
+  await startPlayer(NIDRA);
+  await pressControl(/^Background sound/);
+  await pressControl('Waves', 'radio');
+  const [voice, ambient] = mountedPlayers;
+  await act(async () => {
+    voice.setBuffering(true);
+    voice.flushEvents();
+    advanceWallClock(31);
+    ambient.reportProgress();
+    ambient.flushEvents();
+  });
+  expect(ambient.isPlaying).toBe(false);
+});
+
+test('losing the connection is not announced over a session', async () => {
+  const services = await startPlayer(NIDRA);
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  await act(async () =>
+    services.network.emit({isOnline: false, isMetered: false}),
+  );
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('media replaced since the last refresh opens with its own record', async () => {
+  const services = createFakeServices({sessions: [MEDITATION]});
+  await renderSignedInApp(services);
+  services.api.data.sessions = [
+    {...MEDITATION, mediaVersion: 2, durationSec: 1200},
+  ];
+  await pressControl(/Recommended for you/);
+  await advanceApp();
+  expect(screen.getByRole('button', {name: 'Play · 20 min'})).toBeOnTheScreen();
+});

@@ -173,6 +173,19 @@ describe('deleting the account', () => {
     expect(readStoredText()).not.toContain('first');
   });
 
+  test('that never reached the server does not make a later sign-out clear the device', async () => {
+    handlers['POST /deleteAccount'] = () => 503;
+    await expect(store.dispatch(deleteAccount())).rejects.toMatchObject({
+      status: 503,
+    });
+    await advanceTime(301_000);
+    await store.stop();
+    store = await startStore(services);
+    await rejectCredentials();
+
+    expect(await services.completionQueue.list('first')).toHaveLength(1);
+  });
+
   test('stays reachable after an interruption that removed only the profile', async () => {
     handlers['POST /deleteAccount'] = () => {
       services.api.data.profile = null;

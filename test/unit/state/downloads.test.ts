@@ -118,6 +118,12 @@ describe('a successful download', () => {
     expectIntactDownload();
   });
 
+  test('gets the new version of media that was replaced since the last refresh', async () => {
+    services.api.data.sessions = [{...SESSION, mediaVersion: 2}];
+    await requestDownload();
+    expect(getLocalPath()).toBe(`${SESSION.id}-v2.m4a`);
+  });
+
   test('serves its captions without the server', async () => {
     await requestDownload();
     services.api.handlers['GET /api/sessions/:id/captions'] = () => 503;
@@ -175,6 +181,18 @@ describe('an interrupted download', () => {
       return serveRange(request);
     });
     await requestDownload(ALL_RETRIES_MS);
+    expectIntactDownload();
+  });
+
+  test('resumes on a tap after its retries have run out', async () => {
+    files.respond
+      .mockImplementationOnce(serveRange)
+      .mockRejectedValue(new Error('Connection reset'));
+    await requestDownload(ALL_RETRIES_MS);
+    files.respond.mockClear().mockImplementation(serveRange);
+    await requestDownload();
+
+    expect(listRanges()[0]).toMatch(`bytes=${MEBIBYTE}-`);
     expectIntactDownload();
   });
 

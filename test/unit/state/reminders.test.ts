@@ -4,10 +4,7 @@ import {
 } from '../../../src/domain/classNotification';
 import {selectIsReminderOn} from '../../../src/redux/selectors/live';
 import {reminderToggled} from '../../../src/redux/slice/liveSlice';
-import {
-  practiceEnded,
-  practiceStarted,
-} from '../../../src/redux/slice/runtimeSlice';
+import {practisingChanged} from '../../../src/redux/slice/runtimeSlice';
 import {signOut} from '../../../src/redux/thunks/account';
 import {updateProfile} from '../../../src/redux/thunks/profile';
 import {refreshResource} from '../../../src/redux/thunks/refresh';
@@ -98,10 +95,10 @@ describe("a class's alarm", () => {
   });
 
   test('is silent only during a practice', async () => {
-    await dispatchAndSettle(practiceStarted());
+    await dispatchAndSettle(practisingChanged(true));
     expect(listAlarms()).toMatchObject([{isSilent: true}]);
 
-    await dispatchAndSettle(practiceEnded());
+    await dispatchAndSettle(practisingChanged(false));
     expect(listAlarms()).toMatchObject([{isSilent: false}]);
   });
 });
@@ -125,11 +122,33 @@ describe('a reminder toggle', () => {
     expect(selectIsReminderOn(store.getState(), liveClass.id)).toBe(false);
   });
 
+  test('made during a refresh does not cost the new schedule', async () => {
+    services.api.data.classes = [{...liveClass, status: 'cancelled'}];
+    store.dispatch(refreshResource('live'));
+    await toggleReminder(true);
+
+    expect(listAlarms()).toEqual([]);
+  });
+
   test('for a deleted class is dropped', async () => {
     services.api.handlers['PUT /api/reminders/:id'] = () => 404;
     await toggleReminder(false);
 
     expect(store.getState().live.unsentReminders).toEqual({});
+  });
+});
+
+describe('the notification permission', () => {
+  test('is requested after a sign-in with reminders on', () => {
+    expect(services.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not requested again at a start', async () => {
+    services.notifications.requestPermission.mockClear();
+    await store.stop();
+    await startStore(services);
+
+    expect(services.notifications.requestPermission).not.toHaveBeenCalled();
   });
 });
 
@@ -162,7 +181,7 @@ describe('push', () => {
 
   test('a push during a practice is displayed silently', async () => {
     const notification = createReminderNotification(liveClass);
-    store.dispatch(practiceStarted());
+    store.dispatch(practisingChanged(true));
     await receivePush(notification);
 
     expect(services.notifications.display).toHaveBeenCalledWith(notification, {

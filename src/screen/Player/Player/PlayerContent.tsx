@@ -12,7 +12,6 @@ import {ReadyView} from '../../../components/Features/Player/ReadyView';
 import {ScreenDimmer} from '../../../components/Features/Player/ScreenDimmer';
 import {Gradient} from '../../../components/layout/Gradient';
 import {useIsScreenReaderEnabled} from '../../../hooks/General/useIsScreenReaderEnabled';
-import {useSilencedAlerts} from '../../../hooks/General/useSilencedAlerts';
 import {useCaptions} from '../../../hooks/Player/useCaptions';
 import {useControlsVisibility} from '../../../hooks/Player/useControlsVisibility';
 import {useDimming} from '../../../hooks/Player/useDimming';
@@ -43,7 +42,6 @@ export const PlayerContent = memo(function PlayerViews() {
   const dimming = useDimming(canAutoHide);
   const controls = useControlsVisibility(canAutoHide && isFullScreen);
   useVideoKeepAwake();
-  useSilencedAlerts();
 
   /** Observes every touch without claiming it. */
   function restartIdleTimeouts() {

@@ -7,12 +7,13 @@ import {
   usePlayback,
   usePlaybackController,
 } from '../../../../hooks/Player/usePlayback';
+import {TICK_INTERVAL_MS} from '../../../../services/playback/playbackController';
 import {styles} from './styles';
 
 const SOURCES = {rain: {uri: rain}, waves: {uri: waves}};
 
 function LoopPlayer({sound}: {sound: keyof typeof SOURCES}) {
-  const {setAmbientPlayer} = usePlaybackController();
+  const {setAmbientPlayer, sendEvent} = usePlaybackController();
   const player = useRef<VideoRef>(null);
   useLayoutEffect(() => () => setAmbientPlayer(null), [setAmbientPlayer]);
   return (
@@ -21,6 +22,9 @@ function LoopPlayer({sound}: {sound: keyof typeof SOURCES}) {
         ref={player}
         source={SOURCES[sound]}
         onLoad={() => setAmbientPlayer(player.current)}
+        // When the voice stalls in Android's background, these are the only events that can stop the loop.
+        onProgress={() => sendEvent({type: 'tick'})}
+        progressUpdateInterval={TICK_INTERVAL_MS}
         paused
         repeat
         // On Android a second player would otherwise take audio focus from the voice.

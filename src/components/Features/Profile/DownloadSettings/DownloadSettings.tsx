@@ -2,7 +2,10 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import {useState} from 'react';
 import {formatBytes} from '../../../../domain/quantity';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
-import {selectDownloadedBytes} from '../../../../redux/selectors/downloads';
+import {
+  selectDownloadedBytes,
+  selectHasDownloads,
+} from '../../../../redux/selectors/downloads';
 import {
   allDownloadsRemoved,
   mobileDataAllowed,
@@ -19,6 +22,7 @@ export function DownloadSettings() {
     state => state.downloads.isMobileDataAllowed,
   );
   const downloadedBytes = useAppSelector(selectDownloadedBytes);
+  const hasDownloads = useAppSelector(selectHasDownloads);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmRemoval() {
@@ -38,7 +42,7 @@ export function DownloadSettings() {
         icon={HardDrive}
         label={`Storage used: ${formatBytes(downloadedBytes)}`}
       />
-      {downloadedBytes > 0 && (
+      {hasDownloads && (
         <TextButton
           label="Remove all downloads"
           onPress={() => setIsConfirming(true)}

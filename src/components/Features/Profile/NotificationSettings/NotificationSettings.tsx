@@ -3,7 +3,6 @@ import {useAsyncAction} from '../../../../hooks/General/useAsyncAction';
 import {useAppDispatch, useAppSelector} from '../../../../redux/hooks';
 import {selectAreNotificationsOn} from '../../../../redux/selectors/account';
 import {selectNotificationPermission} from '../../../../redux/selectors/runtime';
-import {requestNotificationPermission} from '../../../../redux/thunks/notifications';
 import {updateProfile} from '../../../../redux/thunks/profile';
 import {runInBackground} from '../../../../services/logging';
 import {TextButton} from '../../../UI/TextButton';
@@ -20,12 +19,7 @@ export function NotificationSettings() {
 
   const saveAction = useAsyncAction(
     'Saving notificationsOn',
-    async (notificationsOn: boolean) => {
-      await dispatch(updateProfile({notificationsOn}));
-      if (notificationsOn) {
-        await dispatch(requestNotificationPermission());
-      }
-    },
+    (notificationsOn: boolean) => dispatch(updateProfile({notificationsOn})),
   );
 
   return (
