@@ -22,15 +22,15 @@ export function App({services}: {services: Services}) {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <ServicesContext value={services}>
-        <StoreProvider>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <StoreProvider>
               <ErrorBoundary FallbackComponent={ErrorFallback}>
                 <RootNavigator />
               </ErrorBoundary>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </StoreProvider>
+            </StoreProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
       </ServicesContext>
     </GestureHandlerRootView>
   );

@@ -1,3 +1,6 @@
+// First, so that IndexedDB opens while the other modules are evaluated.
+import {pendingFileStore} from './standIns/fileStore';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {browserLocalPersistence} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
@@ -7,7 +10,6 @@ import {createServices} from '../../src/services/createServices';
 import {createNetworkMonitor} from '../../src/services/device/network';
 import {createEmulatorConnection} from '../client/emulatorConnection';
 import {createPollingPushReceiver} from '../client/pollingPushReceiver';
-import {openBrowserFileStore} from './standIns/fileStore';
 import {browserHaptics} from './standIns/haptics';
 import {newTabBrowser} from './standIns/inAppBrowser';
 import {browserKeepAwake} from './standIns/keepAwake';
@@ -23,7 +25,7 @@ const services = createServices(
   {
     storage: AsyncStorage,
     network: createNetworkMonitor(),
-    files: await openBrowserFileStore(),
+    files: await pendingFileStore,
     notifications: createBrowserNotifications(),
     haptics: browserHaptics,
     keepAwake: browserKeepAwake,

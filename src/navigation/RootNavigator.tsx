@@ -37,6 +37,7 @@ const SCREEN_OPTIONS: StackNavigationOptions = {
   cardStyle: {flex: 1},
 };
 
+/** With `getComponent`, Metro's inline requires evaluate a screen's modules only when it first opens. */
 export function RootNavigator() {
   const phase = useAppSelector(selectAccountPhase);
   const isMotionReduced = useReducedMotion();
@@ -51,44 +52,59 @@ export function RootNavigator() {
         }>
         {phase === 'signedOut' && (
           <>
-            <Stack.Screen name="Welcome" component={Welcome} />
-            <Stack.Screen name="CreateAccount" component={CreateAccount} />
-            <Stack.Screen name="SignIn" component={SignInForm} />
-            <Stack.Screen name="ResetPassword" component={ResetPassword} />
+            <Stack.Screen name="Welcome" getComponent={() => Welcome} />
+            <Stack.Screen
+              name="CreateAccount"
+              getComponent={() => CreateAccount}
+            />
+            <Stack.Screen name="SignIn" getComponent={() => SignInForm} />
+            <Stack.Screen
+              name="ResetPassword"
+              getComponent={() => ResetPassword}
+            />
           </>
         )}
         {phase === 'loadingProfile' && (
-          <Stack.Screen name="ProfileLoading" component={ProfileLoading} />
+          <Stack.Screen
+            name="ProfileLoading"
+            getComponent={() => ProfileLoading}
+          />
         )}
         {phase === 'onboarding' && (
-          <Stack.Screen name="Onboarding" component={Onboarding} />
+          <Stack.Screen name="Onboarding" getComponent={() => Onboarding} />
         )}
         {phase === 'ready' && (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
             {/* The back swipe would compete with the seek bar. */}
             <Stack.Screen
               name="Player"
-              component={Player}
+              getComponent={() => Player}
               options={{gestureEnabled: false}}
             />
             {/* Detaching the Player under the calendar would end Android's playback service. */}
             <Stack.Screen
               name="Consistency"
-              component={Consistency}
+              getComponent={() => Consistency}
               options={{detachPreviousScreen: false}}
             />
-            <Stack.Screen name="Profile" component={Profile} />
-            <Stack.Screen name="EditAnswers" component={EditAnswers} />
-            <Stack.Screen name="DeleteAccount" component={DeleteAccount} />
+            <Stack.Screen name="Profile" getComponent={() => Profile} />
+            <Stack.Screen name="EditAnswers" getComponent={() => EditAnswers} />
+            <Stack.Screen
+              name="DeleteAccount"
+              getComponent={() => DeleteAccount}
+            />
           </>
         )}
         {/* Open to everyone. The key closes these screens when the phase changes. */}
         <Stack.Group navigationKey={phase}>
-          <Stack.Screen name="BreathingBreak" component={BreathingBreak} />
-          <Stack.Screen name="Grounding" component={Grounding} />
-          <Stack.Screen name="Safety" component={Safety} />
-          <Stack.Screen name="Privacy" component={PrivacyNotice} />
+          <Stack.Screen
+            name="BreathingBreak"
+            getComponent={() => BreathingBreak}
+          />
+          <Stack.Screen name="Grounding" getComponent={() => Grounding} />
+          <Stack.Screen name="Safety" getComponent={() => Safety} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyNotice} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,7 +3,7 @@ import {createStore, del, entries, set} from 'idb-keyval';
 import type {FileStore} from '../../../src/services/device/fileStore';
 
 /** Stores files as Blobs in IndexedDB, and plays them through object URLs. */
-export async function openBrowserFileStore(): Promise<FileStore> {
+async function openFileStore(): Promise<FileStore> {
   const database = createStore('medical-yoga-files', 'files');
   // Blobs are handles, so this reads no file content.
   const blobs = new Map(await entries<string, Blob>(database));
@@ -87,3 +87,5 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     },
   };
 }
+
+export const pendingFileStore = openFileStore();

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import User from 'lucide-react-native/icons/user';
 import Wind from 'lucide-react-native/icons/wind';
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {ResourceNotice} from '../../../components/Features/Connection/ResourceNotice';
 import {ResourcePlaceholder} from '../../../components/Features/Connection/ResourcePlaceholder';
@@ -34,6 +35,8 @@ export function Home() {
   const hasCatalogue = useAppSelector(selectHasCatalogue);
   const hasPractised = useAppSelector(selectHasPractised);
   const recommendation = useAppSelector(selectRecommendation);
+  // Creating the date formatters is slow, so the two lowest tiles follow the first frame.
+  const areDatesReady = useDeferredValue(true, false);
 
   return (
     <Screen>
@@ -89,8 +92,8 @@ export function Home() {
             offlineDescription="Breathing and downloads still work."
           />
         )}
-        <NextClassTile />
-        <WeekTile />
+        {areDatesReady && <NextClassTile />}
+        {areDatesReady && <WeekTile />}
       </ScreenBody>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Sprout from 'lucide-react-native/icons/sprout';
+import {useDeferredValue} from 'react';
 import {FlatList, View, type ListRenderItemInfo} from 'react-native';
 import {SessionRow} from '../../../components/Features/Catalogue/SessionRow';
 import {ResourceNotice} from '../../../components/Features/Connection/ResourceNotice';
@@ -26,6 +27,11 @@ function renderSession({item}: ListRenderItemInfo<ListedSession>) {
   return <SessionRow session={item} />;
 }
 
+/** Keyed by index, so that a change of filter updates the mounted rows instead of replacing them. */
+function getRowKey(_session: ListedSession, index: number): string {
+  return String(index);
+}
+
 export function Library({
   route,
 }: BottomTabScreenProps<TabParamList, 'Library'>) {
@@ -33,6 +39,9 @@ export function Library({
   const hasCatalogue = useAppSelector(selectHasCatalogue);
   const {filter, setFilter, clearFilters, sessions, isCategoryEmpty} =
     useLibrary(route.params);
+
+  // After a change of filter, FlatList would render its whole window before the first frame.
+  const isNewList = useDeferredValue<object | null>(filter, null) !== filter;
 
   function renderEmptyList() {
     if (!hasCatalogue) {
@@ -60,11 +69,12 @@ export function Library({
   return (
     <Screen>
       <FlatList
-        data={sessions}
+        data={isNewList ? sessions.slice(0, RENDER_BATCH_SIZE) : sessions}
+        keyExtractor={getRowKey}
         renderItem={renderSession}
         initialNumToRender={RENDER_BATCH_SIZE}
         maxToRenderPerBatch={RENDER_BATCH_SIZE}
-        windowSize={5}
+        windowSize={3}
         indicatorStyle="white"
         contentContainerStyle={screenBodyStyles.content}
         ListHeaderComponent={
