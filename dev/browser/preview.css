@@ -63,5 +63,6 @@ body {
   background: #f4f6f8;
   color: #10344a;
   font: 15px Figtree;
-  cursor: pointer;
+  /* It covers the header, whose buttons must stay usable. */
+  pointer-events: none;
 }

@@ -20,7 +20,7 @@ export function showBanner({
     Object.assign(document.createElement('strong'), {textContent: title}),
     body,
   );
-  banner.addEventListener('click', () => banner.remove());
+  document.addEventListener('pointerdown', () => banner.remove(), {once: true});
   document.body.append(banner);
   setTimeout(() => banner.remove(), BANNER_DURATION_MS);
 }
